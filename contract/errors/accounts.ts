@@ -1,0 +1,3 @@
+import type { Entry } from './entry';
+
+export const accountErrors = {} satisfies Record<string, Entry>;

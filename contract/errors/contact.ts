@@ -1,0 +1,3 @@
+import type { Entry } from './entry';
+
+export const contactErrors = {} satisfies Record<string, Entry>;

@@ -1,0 +1,3 @@
+import type { Entry } from './entry';
+
+export const documentErrors = {} satisfies Record<string, Entry>;

@@ -1,0 +1,3 @@
+import type { Entry } from './entry';
+
+export const signatureErrors = {} satisfies Record<string, Entry>;
