@@ -1,0 +1,108 @@
+import {
+  home,
+  listOf,
+  newProperty,
+  property,
+  propertyChange,
+  unit,
+  unitBatch,
+  unitInput,
+} from '@resident/contract/schemas';
+import { memberRoute, userRoute } from '../core/http/route';
+import { wholeList } from '../core/paging';
+import { readHome } from '../services/home/read-home';
+import { createProperty } from '../services/properties/create-property';
+import { addUnit, addUnits, deleteUnit, listUnits, renameUnit } from '../services/properties/units';
+import { updateProperty } from '../services/properties/update-property';
+
+export const propertyRoutes = [
+  userRoute({
+    method: 'POST',
+    url: '/properties',
+    summary: 'Create a property and become its administrator',
+    body: newProperty,
+    status: 201,
+    response: property,
+    handle: (call, { body }) => createProperty(call, body),
+  }),
+  memberRoute({
+    method: 'GET',
+    url: '/properties/:id',
+    summary: 'A property’s settings',
+    can: 'take_part',
+    in: 'properties',
+    response: property,
+    handle: async (call) => call.property,
+  }),
+  memberRoute({
+    method: 'PATCH',
+    url: '/properties/:id',
+    summary: 'Change a property’s settings',
+    can: 'manage_property',
+    in: 'properties',
+    exclusive: true,
+    body: propertyChange,
+    response: property,
+    handle: (call, { body }) => updateProperty(call, body),
+  }),
+  memberRoute({
+    method: 'GET',
+    url: '/properties/:id/home',
+    summary: 'All that Home shows',
+    can: 'take_part',
+    in: 'properties',
+    response: home,
+    handle: readHome,
+  }),
+  memberRoute({
+    method: 'GET',
+    url: '/properties/:id/units',
+    summary: 'List the units',
+    can: 'take_part',
+    in: 'properties',
+    response: listOf(unit),
+    handle: async (call) => wholeList(await listUnits(call)),
+  }),
+  memberRoute({
+    method: 'POST',
+    url: '/properties/:id/units',
+    summary: 'Add a unit',
+    can: 'manage_property',
+    in: 'properties',
+    body: unitInput,
+    status: 201,
+    response: unit,
+    handle: (call, { body }) => addUnit(call, body.label),
+  }),
+  memberRoute({
+    method: 'POST',
+    url: '/properties/:id/units/batch',
+    summary: 'Add the units that are missing among several',
+    can: 'manage_property',
+    in: 'properties',
+    exclusive: true,
+    body: unitBatch,
+    status: 201,
+    response: listOf(unit),
+    handle: async (call, { body }) => wholeList(await addUnits(call, body.labels)),
+  }),
+  memberRoute({
+    method: 'PATCH',
+    url: '/units/:id',
+    summary: 'Rename a unit',
+    can: 'manage_property',
+    in: 'units',
+    body: unitInput,
+    response: unit,
+    handle: (call, { id, body }) => renameUnit(call, id, body.label),
+  }),
+  memberRoute({
+    method: 'DELETE',
+    url: '/units/:id',
+    summary: 'Delete a unit that nothing refers to',
+    can: 'manage_property',
+    in: 'units',
+    exclusive: true,
+    handle: (call, { id }) => deleteUnit(call, id),
+  }),
+];

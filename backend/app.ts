@@ -1,0 +1,42 @@
+import cookie from '@fastify/cookie';
+import multipart from '@fastify/multipart';
+import { MAX_BODY_BYTES } from '@resident/contract/limits';
+import Fastify, { type FastifyInstance } from 'fastify';
+import manifest from '../package.json' with { type: 'json' };
+import type { Runtime } from './core/context';
+import { answerFailure } from './core/http/failures';
+import { documentRoutes } from './core/http/openapi';
+import { createRateLimiter } from './core/http/rate-limit';
+import type { Route } from './core/http/route';
+import { serveRoute } from './core/http/serve-route';
+import { serveWebsite } from './core/http/website';
+
+export async function buildApp(
+  runtime: Runtime,
+  routes: Route[],
+  webFolder?: string,
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    // Only the nearest hop: a client can write anything into the rest of X-Forwarded-For.
+    trustProxy: runtime.config.trustProxy && ((_address: string, hop: number) => hop === 0),
+    frameworkErrors: answerFailure,
+  });
+  app.decorateRequest('user');
+  app.setErrorHandler(answerFailure);
+
+  // Many clients label a call with no body as JSON.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+
+  await app.register(cookie, { hook: false });
+  await app.register(multipart);
+  await documentRoutes(app, manifest.version);
+  const limiter = createRateLimiter(runtime.config.rateLimit, runtime.clock);
+  for (const route of routes) app.route(serveRoute(runtime, limiter, route));
+  await serveWebsite(app, webFolder);
+  return app;
+}

@@ -1,0 +1,91 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+export interface Incoming {
+  /** The opaque name that the file keeps for good. */
+  path: string;
+  /** Where it lies until `keep`. */
+  location: string;
+  sha256: string;
+  size: number;
+}
+
+async function syncFolder(folder: string): Promise<void> {
+  if (process.platform === 'win32') return;
+  const handle = await fs.open(folder, 'r');
+  await handle.sync().finally(() => handle.close());
+}
+
+/** Files that never change, in `DATA_DIR/files`. */
+export class FileStore {
+  private readonly incoming: string;
+
+  private constructor(readonly folder: string) {
+    this.incoming = path.join(folder, 'incoming');
+  }
+
+  static async open(dataDir: string): Promise<FileStore> {
+    const store = new FileStore(path.join(dataDir, 'files'));
+    await fs.mkdir(store.incoming, { recursive: true, mode: 0o700 });
+    return store;
+  }
+
+  locate(filePath: string): string {
+    return path.join(this.folder, filePath);
+  }
+
+  /** Streams bytes to disk, hashing them on the way, and syncs them. */
+  async receive(bytes: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<Incoming> {
+    const name = randomBytes(16).toString('hex');
+    const location = path.join(this.incoming, name);
+    const hash = createHash('sha256');
+    let size = 0;
+    const handle = await fs.open(location, 'wx', 0o600);
+    try {
+      for await (const chunk of bytes) {
+        hash.update(chunk);
+        size += chunk.length;
+        await handle.appendFile(chunk);
+      }
+      await handle.sync();
+    } catch (error) {
+      await fs.rm(location, { force: true });
+      throw error;
+    } finally {
+      await handle.close();
+    }
+    return { path: name, location, sha256: hash.digest('hex'), size };
+  }
+
+  async keep(file: Incoming): Promise<void> {
+    await fs.rename(file.location, this.locate(file.path));
+    await syncFolder(this.folder);
+  }
+
+  async discard(file: Incoming): Promise<void> {
+    await fs.rm(file.location, { force: true });
+  }
+
+  async remove(filePath: string): Promise<void> {
+    await fs.rm(this.locate(filePath), { force: true });
+  }
+
+  /** The hash of the bytes as they lie on disk now. */
+  async hash(filePath: string): Promise<string> {
+    const hash = createHash('sha256');
+    for await (const chunk of createReadStream(this.locate(filePath), { highWaterMark: 1 << 20 }))
+      hash.update(chunk);
+    return hash.digest('hex');
+  }
+
+  /** Removes what interrupted uploads left behind. */
+  async clearIncoming(olderThanMs: number): Promise<void> {
+    for (const name of await fs.readdir(this.incoming)) {
+      const location = path.join(this.incoming, name);
+      const stats = await fs.stat(location).catch(() => undefined);
+      if (stats && Date.now() - stats.mtimeMs > olderThanMs) await fs.rm(location, { force: true });
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import { oneLine } from '@resident/contract/text';
+import contentDisposition from 'content-disposition';
+import type { FastifyReply } from 'fastify';
+import { Download, RawJson, type Route } from './route';
+
+/** A handler's result as JSON text, a download, or null for no content. */
+export function serialise(route: Route, result: unknown): Download | string | null {
+  if (result instanceof Download) return result;
+  if (result instanceof RawJson) return result.text;
+  return route.response ? JSON.stringify(route.response.parse(result)) : null;
+}
+
+/** Keeps æ, ø and å, and drops what a file system would read as a folder. */
+function attachment(name: string): string {
+  const safe = oneLine(name.replace(/[/\\:*?"<>|]/g, '-')).toWellFormed();
+  return contentDisposition(safe, { fallback: safe.replace(/[^ -~]|%/g, '_') });
+}
+
+export function send(reply: FastifyReply, route: Route, answer: Download | string | null): FastifyReply {
+  reply.header('cache-control', 'no-store');
+  if (answer === null) return reply.code(204).send();
+  if (typeof answer === 'string') {
+    return reply
+      .code(route.status ?? 200)
+      .type('application/json; charset=utf-8')
+      .send(answer);
+  }
+  const { name, type, body, size } = answer.file;
+  if (size !== undefined) reply.header('content-length', size);
+  return reply.type(type).header('content-disposition', attachment(name)).send(body);
+}

@@ -1,0 +1,1 @@
+export type ContactTables = Record<never, never>;

@@ -1,0 +1,20 @@
+import type { FileType } from '@resident/contract/limits';
+import type { Instant } from './columns';
+
+export type FilePurpose = 'invoice' | 'document' | 'post' | 'contact' | 'report';
+
+export interface FileTables {
+  files: {
+    path: string;
+    sha256: string;
+    name: string;
+    type: FileType;
+    size: number;
+    uploaded_by: string;
+    created_at: Instant;
+    property_id: string | null;
+    /** Null until the upload is attached to something. */
+    purpose: FilePurpose | 'released' | null;
+    sweep_after: Instant | null;
+  };
+}

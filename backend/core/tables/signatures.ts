@@ -1,0 +1,1 @@
+export type SignatureTables = Record<never, never>;

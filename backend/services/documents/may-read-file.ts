@@ -1,0 +1,3 @@
+import type { MemberCall } from '../../core/context';
+
+export const mayReadDocumentFile = async (_call: MemberCall, _path: string) => false;

@@ -1,0 +1,3 @@
+import type { MemberCall } from '../../core/context';
+
+export const eventsForHome = async (_call: MemberCall) => ({});

@@ -1,0 +1,3 @@
+import type { MemberCall } from '../../core/context';
+
+export const invoicesForHome = async (_call: MemberCall) => ({});

@@ -1,0 +1,3 @@
+import type { MemberCall } from '../../core/context';
+
+export const signaturesForHome = async (_call: MemberCall) => ({});

@@ -1,0 +1,3 @@
+import type { Job } from '../../core/context';
+
+export const signatureJobs: Job[] = [];
