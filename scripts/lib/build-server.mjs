@@ -1,0 +1,32 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { root } from './run.mjs';
+import { whenStale } from './when-stale.mjs';
+
+const manifest = JSON.parse(fs.readFileSync(path.join(root, 'package.json'), 'utf8'));
+
+/** One file. Only the root's dependencies, which carry binaries or data, stay outside it. */
+export const buildServer = () =>
+  whenStale(
+    {
+      stamp: 'dist/.server-built',
+      sources: ['backend', 'contract', 'scripts/lib/build-server.mjs', 'package-lock.json'],
+    },
+    async () => {
+      console.log('Building the server.');
+      const { build } = await import('esbuild');
+      await build({
+        absWorkingDir: root,
+        entryPoints: ['backend/main.ts'],
+        outfile: 'dist/main.js',
+        bundle: true,
+        platform: 'node',
+        format: 'esm',
+        target: 'node20',
+        external: [...Object.keys(manifest.dependencies), 'pg-native'],
+        banner: {
+          js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+        },
+      });
+    },
+  );

@@ -1,0 +1,29 @@
+import { defineConfig } from 'vitest/config';
+
+const shared = { testTimeout: 60_000, hookTimeout: 120_000, isolate: false };
+const api = 'backend/test/api/**/*.test.ts';
+const withCluster = { globalSetup: 'backend/test/support/cluster.ts', env: { TEST_ENGINE: 'postgres' } };
+
+export default defineConfig({
+  test: {
+    silent: 'passed-only',
+    maxWorkers: 2,
+    projects: [
+      { test: { name: 'unit', include: ['contract/test/**/*.test.ts', 'frontend/test/unit/**/*.test.ts'] } },
+      { test: { name: 'embedded', ...shared, include: [api], env: { TEST_ENGINE: 'embedded' } } },
+      // The embedded engine runs one transaction at a time, so races prove something only here.
+      {
+        test: {
+          name: 'postgres',
+          ...shared,
+          ...withCluster,
+          include: [api, 'backend/test/races/**/*.test.ts'],
+        },
+      },
+      // The built command, as separate processes.
+      {
+        test: { name: 'process', ...shared, ...withCluster, include: ['backend/test/process/**/*.test.ts'] },
+      },
+    ],
+  },
+});
