@@ -1,3 +1,8 @@
 import type { Entry } from './entry';
 
-export const accountErrors = {} satisfies Record<string, Entry>;
+export const accountErrors = {
+  property_ambiguous: {
+    en: 'You belong to several properties. Say which one.',
+    da: 'Du er tilknyttet flere ejendomme. Angiv hvilken.',
+  },
+} satisfies Record<string, Entry>;
