@@ -1,3 +1,5 @@
 import type { MemberCall } from '../../core/context';
+import { visibleDocuments } from './read-document';
 
-export const mayReadDocumentFile = async (_call: MemberCall, _path: string) => false;
+export const mayReadDocumentFile = async (call: MemberCall, path: string): Promise<boolean> =>
+  (await visibleDocuments(call).where('file_path', '=', path).executeTakeFirst()) !== undefined;
