@@ -1,4 +1,22 @@
 import type { MemberCall } from '../../core/context';
+import { ownBookings } from './find-bookings';
 
-export const bookingsForHome = async (_call: MemberCall) => ({});
-export const hasResources = async (_call: MemberCall) => false;
+const CANCELLED_ON_HOME = 10;
+
+export async function bookingsForHome(call: MemberCall) {
+  const [next, cancelled_bookings] = await Promise.all([
+    ownBookings(call, 'active').limit(1).executeTakeFirst(),
+    ownBookings(call, 'cancelled').limit(CANCELLED_ON_HOME).execute(),
+  ]);
+  return { next_booking: next ?? null, cancelled_bookings };
+}
+
+export async function hasResources({ db, property }: MemberCall): Promise<boolean> {
+  const found = await db
+    .selectFrom('resources')
+    .select('id')
+    .where('property_id', '=', property.id)
+    .limit(1)
+    .execute();
+  return found.length > 0;
+}
