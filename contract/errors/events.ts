@@ -1,3 +1,18 @@
 import type { Entry } from './entry';
 
-export const eventErrors = {} satisfies Record<string, Entry>;
+export const eventErrors = {
+  event_full: { status: 409, en: 'Event is full.', da: 'Arrangementet er fuldt booket.' },
+  event_closed: {
+    status: 409,
+    en: 'This event has already started or been cancelled.',
+    da: 'Arrangementet er allerede begyndt eller aflyst.',
+  },
+  event_too_long: {
+    en: 'An event can last at most {days} days. Check the end date.',
+    da: 'Et arrangement kan højst vare {days} dage. Tjek slutdatoen.',
+  },
+  event_booking_unavailable: {
+    en: 'Choose one of your own coming bookings.',
+    da: 'Vælg en af dine egne kommende bookinger.',
+  },
+} satisfies Record<string, Entry>;

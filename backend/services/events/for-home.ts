@@ -1,3 +1,7 @@
 import type { MemberCall } from '../../core/context';
+import { selectUnfinished } from './list-events';
 
-export const eventsForHome = async (_call: MemberCall) => ({});
+export async function eventsForHome(call: MemberCall) {
+  const next = await selectUnfinished(call).where('cancelled', '=', false).limit(1).executeTakeFirst();
+  return { next_event: next ?? null };
+}
