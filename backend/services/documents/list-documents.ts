@@ -23,7 +23,8 @@ function newestIn(call: MemberCall, scope: DocumentScope, { folder, search, curs
   if (folder) query = query.where('folder', '=', folder);
   if (search) {
     const key = matchKey(search);
-    query = query.where(sql<boolean>`(strpos(title_key, ${key}) > 0 or units.label_key = ${key})`);
+    const unit = sql`select id from units where property_id = ${call.property.id} and label_key = ${key}`;
+    query = query.where(sql<boolean>`(strpos(title_key, ${key}) > 0 or documents.unit_id = (${unit}))`);
   }
   const after = readCursor(cursor, sortKey);
   if (after) query = query.where(sql<boolean>`(documents.created_at, documents.id) < (${sql.join(after)})`);

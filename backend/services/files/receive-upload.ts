@@ -1,3 +1,4 @@
+import querystring from 'node:querystring';
 import { MAX_FILE_BYTES } from '@resident/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import type { UserCall } from '../../core/context';
@@ -39,5 +40,6 @@ export async function receiveUpload(call: UserCall, request: FastifyRequest): Pr
     }
     if (size > MAX_FILE_BYTES) throw tooLarge();
   }
-  return receiveFile(call, part.filename ?? '', withinLimit(part.file));
+  // React Native percent-encodes the whole name, and browsers its quotation marks.
+  return receiveFile(call, querystring.unescape(part.filename ?? ''), withinLimit(part.file));
 }

@@ -24,6 +24,12 @@ test('a PDF comes back byte for byte, under a name that keeps its letters', asyn
   expect(decodeURIComponent(headers.get('content-disposition'))).toContain("UTF-8''Vedtægter – Søgården.pdf");
 });
 
+test('a name that a phone has percent-encoded is read back', async () => {
+  const nameOf = async (sent) => (await resident.ok.upload(await makePdf(), sent)).name;
+  expect(await nameOf(encodeURIComponent('Vedtægter – Søgården.pdf'))).toBe('Vedtægter – Søgården.pdf');
+  expect(await nameOf('100% færdig.pdf')).toBe('100% færdig.pdf');
+});
+
 test('the type comes from the bytes', async () => {
   expect(outcome(await resident.upload('<script></script>', 'page.pdf'))).toBe('415 unsupported_type');
   expect(outcome(await resident.upload('', 'empty.pdf'))).toBe('415 unsupported_type');
