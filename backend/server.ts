@@ -1,11 +1,13 @@
-import path from 'node:path';
+import { SECOND } from '@resident/contract/time';
 import type { FastifyInstance } from 'fastify';
 import { routesFor } from './api';
 import { buildApp } from './app';
+import { nightlyBackup } from './core/backup/nightly';
+import { offerSnapshots } from './core/backup/snapshot';
 import type { Config } from './core/config';
 import type { Runtime } from './core/context';
 import { maintainEmbedded } from './core/database/maintain';
-import { openEmbeddedDatabase, openPostgres, type Database } from './core/database/open';
+import { openDatabase, type Database } from './core/database/open';
 import { OperatorError, systemCode } from './core/errors';
 import { FileStore } from './core/file-store';
 import { createMailer } from './core/mail/mailer';
@@ -32,10 +34,16 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-const openDatabase = (config: Config): Promise<Database> =>
-  config.databaseUrl
-    ? openPostgres(config.databaseUrl)
-    : openEmbeddedDatabase(path.join(config.dataDir, 'database'));
+const LONGEST_SHUTDOWN = 20 * SECOND;
+
+/** Takes no new connections, and closes each open one as soon as its answer has gone. */
+async function drain(app: FastifyInstance): Promise<void> {
+  const closeIdle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const giveUp = setTimeout(() => app.server.closeAllConnections(), LONGEST_SHUTDOWN);
+  await app.close();
+  clearInterval(closeIdle);
+  clearTimeout(giveUp);
+}
 
 async function listen(app: FastifyInstance, { host, port }: Config): Promise<void> {
   try {
@@ -55,18 +63,19 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   const database = options.database ?? (await openDatabase(config));
   try {
     await migrate(database.db);
+    const folder = database.embedded?.folder;
+    await folder?.markMigrated();
+    if (folder) offerSnapshots(folder.lock, database.db, config.dataDir);
     const runtime = { config, db: database.db, files, mailer: createMailer(config), clock };
     const app = await buildApp(runtime, routesFor(demo), webFolder);
     await listen(app, config);
-    const stopJobs = startJobs(
-      runtime,
-      background ? [...jobs, ...(database.embedded ? [maintainEmbedded] : [])] : [],
-    );
+    const upkeep = [...(database.embedded ? [maintainEmbedded] : []), ...(folder ? [nightlyBackup] : [])];
+    const stopJobs = startJobs(runtime, background ? [...jobs, ...upkeep] : []);
     return {
       runtime,
       app,
       async stop() {
-        await app.close();
+        await drain(app);
         await stopJobs();
         await database.close();
       },

@@ -4,13 +4,13 @@ import path from 'node:path';
 import { z } from 'zod';
 import { OperatorError } from './errors';
 
-const wholeNumber = (max: number, error: string) =>
-  z.coerce.number({ error }).int(error).min(0, error).max(max, error);
+const wholeNumber = (min: number, max: number, error: string) =>
+  z.coerce.number({ error }).int(error).min(min, error).max(max, error);
 const address = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `must look like ${example}` });
+  z.url({ protocol, hostname: /./, abort: true, error: `must look like ${example}` });
 
 const settings = z.object({
-  PORT: wholeNumber(65_535, 'must be a port number, such as 8080').default(8080),
+  PORT: wholeNumber(1, 65_535, 'must be a port number, such as 8080').default(8080),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
@@ -23,7 +23,7 @@ const settings = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.dk').optional(),
   MAIL_FROM: z.string().regex(/@/, 'must hold an e-mail address').optional(),
   SETUP_KEY: z.string().optional(),
-  RATE_LIMIT: wholeNumber(1e9, 'must be a number of calls a minute, or 0 for no limit').default(600),
+  RATE_LIMIT: wholeNumber(0, 1e9, 'must be a number of calls a minute, or 0 for no limit').default(600),
   TRUST_PROXY: z.stringbool({ error: 'must be on or off' }).default(false),
 });
 
@@ -42,15 +42,29 @@ export interface Config {
 
 const isLoopback = (hostname: string): boolean => /^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
 
-export function readConfig(environment: Record<string, string | undefined>): Config {
+type Environment = Record<string, string | undefined>;
+
+function parse<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const result = settings.safeParse(Object.fromEntries(given));
+  const result = schema.safeParse(Object.fromEntries(given));
   if (!result.success) {
     throw new OperatorError(
       result.error.issues.map((issue) => `${issue.path.join()} ${issue.message}.`).join('\n'),
     );
   }
-  const env = result.data;
+  return result.data;
+}
+
+/** Where the data is, which is all that backup and restore need. */
+export type Storage = Pick<Config, 'dataDir' | 'databaseUrl'>;
+
+export function readStorage(environment: Environment): Storage {
+  const env = parse(settings.pick({ DATA_DIR: true, DATABASE_URL: true }), environment);
+  return { dataDir: path.resolve(env.DATA_DIR), databaseUrl: env.DATABASE_URL };
+}
+
+export function readConfig(environment: Environment): Config {
+  const env = parse(settings, environment);
 
   const ownAddress = `http://${isIPv6(env.HOST) ? `[${env.HOST}]` : env.HOST}:${env.PORT}`;
   if (!URL.canParse(ownAddress)) throw new OperatorError('HOST must be an address, such as 127.0.0.1.');
@@ -64,8 +78,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
   return {
     port: env.PORT,
     host: env.HOST,
-    dataDir: path.resolve(env.DATA_DIR),
-    databaseUrl: env.DATABASE_URL,
+    ...readStorage(environment),
     publicUrl: publicUrl.origin,
     smtpUrl: env.SMTP_URL,
     mailFrom:

@@ -31,3 +31,18 @@ export class OperatorError extends Error {}
 
 export const systemCode = (error: unknown): string =>
   String((error as { code?: unknown } | null)?.code ?? '');
+
+export const isDiskFull = (error: unknown): boolean => /^(ENOSPC|EDQUOT|53100)$/.test(systemCode(error));
+
+/** What to tell the operator, if the failure is one that they can put right. */
+export function explain(error: unknown): string | undefined {
+  if (error instanceof OperatorError) return error.message;
+  if (isDiskFull(error)) return 'The disk is full, or nearly. Free at least 200 MB and try again.';
+  const code = systemCode(error);
+  const { message, path } = error as { message?: string; path?: string };
+  if (code === '42501') return `The user in DATABASE_URL must own the database: ${message}.`;
+  if (path && /^E[A-Z]+$/.test(code)) {
+    return `Cannot use ${path} (${code}). Check that DATA_DIR, and any folder you named, is a folder that this user may write to.`;
+  }
+  return undefined;
+}

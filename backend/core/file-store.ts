@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { hashFile, publish, requireRoom, RESERVE } from './disk';
 
 export interface Incoming {
   /** The opaque name that the file keeps for good. */
@@ -10,12 +10,6 @@ export interface Incoming {
   location: string;
   sha256: string;
   size: number;
-}
-
-async function syncFolder(folder: string): Promise<void> {
-  if (process.platform === 'win32') return;
-  const handle = await fs.open(folder, 'r');
-  await handle.sync().finally(() => handle.close());
 }
 
 /** Files that never change, in `DATA_DIR/files`. */
@@ -29,6 +23,7 @@ export class FileStore {
   static async open(dataDir: string): Promise<FileStore> {
     const store = new FileStore(path.join(dataDir, 'files'));
     await fs.mkdir(store.incoming, { recursive: true, mode: 0o700 });
+    await fs.access(store.incoming, fs.constants.W_OK);
     return store;
   }
 
@@ -38,6 +33,7 @@ export class FileStore {
 
   /** Streams bytes to disk, hashing them on the way, and syncs them. */
   async receive(bytes: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<Incoming> {
+    requireRoom(this.incoming, RESERVE.files);
     const name = randomBytes(16).toString('hex');
     const location = path.join(this.incoming, name);
     const hash = createHash('sha256');
@@ -60,8 +56,7 @@ export class FileStore {
   }
 
   async keep(file: Incoming): Promise<void> {
-    await fs.rename(file.location, this.locate(file.path));
-    await syncFolder(this.folder);
+    await publish(file.location, this.locate(file.path));
   }
 
   async discard(file: Incoming): Promise<void> {
@@ -73,11 +68,8 @@ export class FileStore {
   }
 
   /** The hash of the bytes as they lie on disk now. */
-  async hash(filePath: string): Promise<string> {
-    const hash = createHash('sha256');
-    for await (const chunk of createReadStream(this.locate(filePath), { highWaterMark: 1 << 20 }))
-      hash.update(chunk);
-    return hash.digest('hex');
+  hash(filePath: string): Promise<string> {
+    return hashFile(this.locate(filePath));
   }
 
   /** Removes what interrupted uploads left behind. */

@@ -25,8 +25,11 @@ function nameOf(text: string, parameters: number): string | undefined {
   return statementNames.get(text);
 }
 
-/** `beforeQuery` is for the embedded engine, whose queries would otherwise starve the event loop. */
-export function createPool(config: pg.PoolConfig, beforeQuery?: () => Promise<void>): PostgresPool {
+/** `beforeQuery` is for the embedded engine, which needs more looking after than a server does. */
+export function createPool(
+  config: pg.PoolConfig,
+  beforeQuery?: (text: string) => Promise<void>,
+): PostgresPool {
   const pool = new pg.Pool({ ...config, types });
   // A dropped connection fails the query that uses it; unheard, these events would end the process.
   pool.on('error', () => undefined);
@@ -36,8 +39,11 @@ export function createPool(config: pg.PoolConfig, beforeQuery?: () => Promise<vo
   const wrap = (client: pg.PoolClient) =>
     ({
       async query(text: string, values: unknown[]) {
-        await beforeQuery?.();
-        return client.query({ name: nameOf(text, values.length), text, values });
+        await beforeQuery?.(text);
+        const result = await client.query({ name: nameOf(text, values.length), text, values });
+        // PostgreSQL answers the commit of a failed transaction with a rollback, and no error.
+        if (text === 'commit' && result.command === 'ROLLBACK') throw new Error('The commit was rolled back');
+        return result;
       },
       release: (destroy?: boolean) => client.release(destroy),
     }) as unknown as PostgresPoolClient;

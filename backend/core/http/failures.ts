@@ -2,12 +2,12 @@ import { describe, statusOf } from '@resident/contract/errors';
 import { MAX_BODY_BYTES } from '@resident/contract/limits';
 import type { ErrorBody } from '@resident/contract/schemas';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { invalid, Refusal, systemCode } from '../errors';
+import { invalid, isDiskFull, Refusal, systemCode } from '../errors';
 import { logFailure } from '../log';
 import { localeOf } from './request-locale';
 
-const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
-const DATABASE_GONE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300)$/;
+const DATABASE_GONE =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08...|57P0.|53300)$/;
 /** The driver gives these no code. */
 const CONNECTION_LOST = /Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
@@ -17,7 +17,7 @@ function refusalFor(error: unknown): Refusal {
   if (statusCode === 413) return new Refusal('too_large', { limit: `${MAX_BODY_BYTES / 1024} kB` });
   if (statusCode === 404 || statusCode === 414) return new Refusal('not_found');
   if (statusCode < 500) return invalid('body', 'malformed');
-  if (DISK_FULL.test(systemCode(error))) return new Refusal('disk_full');
+  if (isDiskFull(error)) return new Refusal('disk_full');
   if (DATABASE_GONE.test(systemCode(error)) || CONNECTION_LOST.test(message))
     return new Refusal('database_unavailable');
   return new Refusal('internal');

@@ -40,6 +40,11 @@ export async function receiveUpload(call: UserCall, request: FastifyRequest): Pr
     }
     if (size > MAX_FILE_BYTES) throw tooLarge();
   }
-  // React Native percent-encodes the whole name, and browsers its quotation marks.
-  return receiveFile(call, querystring.unescape(part.filename ?? ''), withinLimit(part.file));
+  try {
+    // React Native percent-encodes the whole name, and browsers its quotation marks.
+    return await receiveFile(call, querystring.unescape(part.filename ?? ''), withinLimit(part.file));
+  } finally {
+    // A browser reads no answer until it has sent everything.
+    request.raw.unpipe().resume();
+  }
 }
