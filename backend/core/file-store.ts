@@ -1,7 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { hashFile, publish, requireRoom, RESERVE } from './disk';
+import { hashFile, publish, requireRoom, RESERVE, syncToDisk } from './disk';
 
 export interface Incoming {
   /** The opaque name that the file keeps for good. */
@@ -31,28 +31,28 @@ export class FileStore {
     return path.join(this.folder, filePath);
   }
 
-  /** Streams bytes to disk, hashing them on the way, and syncs them. */
-  async receive(bytes: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<Incoming> {
+  /** Takes in the file that `write` makes at the location it is given, and syncs it. */
+  async receiveFrom(write: (location: string) => Promise<unknown>): Promise<Incoming> {
     requireRoom(this.incoming, RESERVE.files);
     const name = randomBytes(16).toString('hex');
     const location = path.join(this.incoming, name);
-    const hash = createHash('sha256');
-    let size = 0;
-    const handle = await fs.open(location, 'wx', 0o600);
     try {
-      for await (const chunk of bytes) {
-        hash.update(chunk);
-        size += chunk.length;
-        await handle.appendFile(chunk);
-      }
-      await handle.sync();
+      await fs.writeFile(location, '', { flag: 'wx', mode: 0o600 });
+      await write(location);
+      const [sha256, { size }] = await Promise.all([
+        hashFile(location),
+        fs.stat(location),
+        syncToDisk(location, 'file'),
+      ]);
+      return { path: name, location, sha256, size };
     } catch (error) {
       await fs.rm(location, { force: true });
       throw error;
-    } finally {
-      await handle.close();
     }
-    return { path: name, location, sha256: hash.digest('hex'), size };
+  }
+
+  receive(bytes: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<Incoming> {
+    return this.receiveFrom((location) => fs.writeFile(location, bytes));
   }
 
   async keep(file: Incoming): Promise<void> {

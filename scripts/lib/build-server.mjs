@@ -23,6 +23,11 @@ export const buildServer = () =>
         platform: 'node',
         format: 'esm',
         target: 'node20',
+        // The source stays in memory for as long as the server runs. Names and lines are kept for the log.
+        minifyWhitespace: true,
+        minifySyntax: true,
+        lineLimit: 200,
+        legalComments: 'linked',
         external: [...Object.keys(manifest.dependencies), 'pg-native'],
         banner: {
           js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",

@@ -1,12 +1,12 @@
-import { FILE_TYPES, MAX_IMAGE_PIXELS, type FileType } from '@resident/contract/limits';
+import { FILE_TYPES, type FileType } from '@resident/contract/limits';
 import type { StoredFile } from '@resident/contract/schemas';
 import { oneLine } from '@resident/contract/text';
 import { DAY } from '@resident/contract/time';
 import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
 import type { Context, UserCall } from '../../core/context';
 import { Refusal } from '../../core/errors';
 import type { Incoming } from '../../core/file-store';
+import { redrawPhoto } from './redraw-photo';
 
 const MOST_UNATTACHED = 200;
 const EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png' };
@@ -14,31 +14,6 @@ const EXTENSIONS = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png':
 export interface Upload extends Incoming {
   name: string;
   type: FileType;
-}
-
-sharp.cache(false);
-sharp.concurrency(1);
-
-/** Photos are decoded one at a time, which bounds memory. */
-let lastPhoto: Promise<unknown> = Promise.resolve();
-
-/** Writes a photo again, upright and without its metadata, which may hold where it was taken. */
-export function redrawPhoto(location: string, type: FileType, longestEdge?: number): Promise<Buffer> {
-  const redraw = async (): Promise<Buffer> => {
-    const { width, height } = await sharp(location, { limitInputPixels: false }).metadata();
-    if (width * height > MAX_IMAGE_PIXELS)
-      throw new Refusal('too_large', { limit: `${MAX_IMAGE_PIXELS / 1e6} megapixels` });
-    const photo = sharp(location, { failOn: 'truncated' }).autoOrient();
-    if (longestEdge) photo.resize(longestEdge, longestEdge, { fit: 'inside', withoutEnlargement: true });
-    return (
-      type === 'image/png' ? photo.png() : photo.jpeg({ quality: 88, optimiseCoding: false })
-    ).toBuffer();
-  };
-  const result = lastPhoto.then(redraw).catch((error: unknown) => {
-    throw error instanceof Refusal ? error : new Refusal('unsupported_type');
-  });
-  lastPhoto = result.catch(() => undefined);
-  return result;
 }
 
 /** The extension follows the bytes, whatever the file was called. */
@@ -63,7 +38,7 @@ export async function receiveFile(
   try {
     if (!type) throw new Refusal('unsupported_type');
     return {
-      ...(await files.receive([await redrawPhoto(incoming.location, type)])),
+      ...(await redrawPhoto(files, incoming.location, type)),
       type,
       name: nameFor(name, type),
     };

@@ -2,7 +2,8 @@ import { MAX_POST_IMAGE_EDGE } from '@resident/contract/posts';
 import sharp from 'sharp';
 import type { MemberCall } from '../../core/context';
 import { attachFile, releaseFiles } from '../files/attach-file';
-import { redrawPhoto, storeFile, type Upload } from '../files/store-file';
+import { redrawPhoto } from '../files/redraw-photo';
+import { storeFile, type Upload } from '../files/store-file';
 
 /** Smaller copies, by the path of the upload that each stands in for. */
 export type ShrunkImages = Map<string, Upload>;
@@ -24,8 +25,8 @@ export async function shrinkImages(call: MemberCall, paths: string[] = []): Prom
   for (const { path, name, type } of uploads) {
     const { width, height } = await sharp(files.locate(path)).metadata();
     if (Math.max(width, height) <= MAX_POST_IMAGE_EDGE) continue;
-    const smaller = await redrawPhoto(files.locate(path), type, MAX_POST_IMAGE_EDGE);
-    shrunk.set(path, { ...(await files.receive([smaller])), name, type });
+    const smaller = await redrawPhoto(files, files.locate(path), type, MAX_POST_IMAGE_EDGE);
+    shrunk.set(path, { ...smaller, name, type });
   }
   return shrunk;
 }

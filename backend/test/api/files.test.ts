@@ -68,3 +68,19 @@ test('an unattached upload is its uploader’s alone, and is swept after a day',
 test('someone who belongs to no property cannot upload', async () => {
   expect(outcome(await (await server.signIn()).upload(await makePdf()))).toBe('403 forbidden');
 });
+
+test('an image with too many pixels is refused from its header, and only one that must be turned is shrunk', async () => {
+  const refusalOf = async (photo) => (await resident.upload(await photo.toBuffer(), 'stor.jpg')).body.message;
+  expect(await refusalOf(makePhoto(8_001, 8_000).jpeg({ optimiseCoding: false }))).toContain('64 megapixels');
+  expect(await refusalOf(makePhoto(5_001, 5_000).jpeg({ progressive: true }))).toContain('25 megapixels');
+  expect(await refusalOf(makePhoto(20_001, 8))).toContain('20000 pixels');
+  for (const [orientation, size] of [
+    [1, { width: 8_192, height: 16 }],
+    [6, { width: 8, height: 4_096 }],
+  ]) {
+    const { file_path } = await resident.ok.upload(
+      await makePhoto(8_192, 16).withMetadata({ orientation }).toBuffer(),
+    );
+    expect(await sharp(await resident.ok.get(`/files/${file_path}`)).metadata()).toMatchObject(size);
+  }
+});
