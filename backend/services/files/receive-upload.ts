@@ -10,6 +10,10 @@ const FRAMING_BYTES = 64 * 1024;
 
 const tooLarge = (): Refusal => new Refusal('too_large', { limit: `${MAX_FILE_BYTES / 1_048_576} MB` });
 
+/** React Native percent-encodes the whole name, and browsers its quotation marks. A lone % is only that. */
+const decodeName = (name = ''): string =>
+  name.replace(/(%[0-9a-f]{2})+/gi, (escapes) => querystring.unescape(escapes));
+
 /** Anyone can sign in with any address, so only members of some property may fill the disk. */
 async function requireAnyMembership({ db, user }: UserCall): Promise<void> {
   await db
@@ -41,8 +45,7 @@ export async function receiveUpload(call: UserCall, request: FastifyRequest): Pr
     if (size > MAX_FILE_BYTES) throw tooLarge();
   }
   try {
-    // React Native percent-encodes the whole name, and browsers its quotation marks.
-    return await receiveFile(call, querystring.unescape(part.filename ?? ''), withinLimit(part.file));
+    return await receiveFile(call, decodeName(part.filename), withinLimit(part.file));
   } finally {
     // A browser reads no answer until it has sent everything.
     request.raw.unpipe().resume();
