@@ -5,7 +5,7 @@ import { whenStale } from './when-stale.mjs';
 
 const manifest = JSON.parse(fs.readFileSync(path.join(root, 'package.json'), 'utf8'));
 
-/** One file. Only the root's dependencies, which carry binaries or data, stay outside it. */
+/** The server, and its thread for PDFs. Only the root's dependencies, which carry binaries or data, stay outside. */
 export const buildServer = () =>
   whenStale(
     {
@@ -17,8 +17,8 @@ export const buildServer = () =>
       const { build } = await import('esbuild');
       await build({
         absWorkingDir: root,
-        entryPoints: ['backend/main.ts'],
-        outfile: 'dist/main.js',
+        entryPoints: { main: 'backend/main.ts', 'pdf-reader': 'backend/services/signatures/pdf-reader.js' },
+        outdir: 'dist',
         bundle: true,
         platform: 'node',
         format: 'esm',

@@ -1,3 +1,7 @@
+import { MINUTE } from '@resident/contract/time';
 import type { Job } from '../../core/context';
+import { expireOverdue } from './close-request';
 
-export const signatureJobs: Job[] = [];
+export const signatureJobs: Job[] = [
+  { name: 'expire signature requests', everyMs: MINUTE, run: (context) => expireOverdue(context) },
+];
