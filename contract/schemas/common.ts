@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { oneLine } from '../text';
 import { FIRST_YEAR, LAST_YEAR } from '../typed-time';
 
+// The website's content policy forbids the generated code that zod would otherwise try.
+if ('document' in globalThis) z.config({ jitless: true });
+
 export const id = z.guid().toLowerCase();
 
 /** One line of text. Pass `min: 0` where it may be empty. */

@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { List } from '@resident/contract/schemas';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useProperty } from '@/lib/property';
+import { client } from './client';
+
+type Params = Record<string, string | number | boolean | undefined>;
+
+interface ReadOptions {
+  params?: Params;
+  enabled?: boolean;
+  refetchInterval?: number;
+  /** For what changes as someone types: the last answer stays until the next, and none is saved. */
+  search?: boolean;
+}
+
+/** Keys start with the property, which is how its data is refreshed after a write and dropped on removal. */
+export const keyOf = (propertyId: string, path: string, params: Params = {}) =>
+  [propertyId, path, params] as const;
+
+export const get = async <Data>(path: string, params?: Params, signal?: AbortSignal): Promise<Data> =>
+  (await client.get<Data>(path, { params, signal })).data;
+
+/** Only the screen in view listens, so coming back to a screen reads its data again. */
+function useSharedOptions({ enabled, refetchInterval, search }: ReadOptions) {
+  return {
+    enabled,
+    refetchInterval,
+    subscribed: useIsFocused(),
+    ...(search && { placeholderData: keepPreviousData, gcTime: 60_000, meta: { unsaved: true } }),
+  };
+}
+
+/** Reads from the open property. The answer is saved on the device for offline use. */
+export function useRead<Data>(path: string, options: ReadOptions = {}) {
+  return useQuery<Data>({
+    queryKey: keyOf(useProperty().id, path, options.params),
+    queryFn: ({ signal }) => get<Data>(path, options.params, signal),
+    ...useSharedOptions(options),
+  });
+}
+
+/** As `useRead`, for a list that comes in pages. `data` is the rows so far, and `first` the whole first page. */
+export function usePages<Item, Extra = unknown>(path: string, options: ReadOptions = {}) {
+  const query = useInfiniteQuery({
+    queryKey: [...keyOf(useProperty().id, path, options.params), 'pages'],
+    queryFn: ({ pageParam, signal }) =>
+      get<List<Item> & Extra>(path, { ...options.params, cursor: pageParam ?? undefined }, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (last) => last.next_cursor,
+    ...useSharedOptions(options),
+  });
+  const { data, error, refetch, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
+  return {
+    data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
+    first: data?.pages[0],
+    error,
+    refetch,
+    isLoadingMore: isFetchingNextPage,
+    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+  };
+}

@@ -1,0 +1,30 @@
+import { pickLocale, type Locale } from '@resident/contract/locale';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+import { textsIn, type Texts } from '@/locales';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: Texts;
+  }
+}
+
+export const deviceLocale = (): Locale =>
+  pickLocale(getLocales().map(({ languageTag }) => languageTag)) ?? 'en';
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: deviceLocale(),
+  resources: { da: textsIn('da'), en: textsIn('en') },
+  defaultNS: 'common',
+  initAsync: false,
+  // React shows text as text, and what users wrote is never read as a template.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});
+
+export const currentLocale = (): Locale => i18n.language as Locale;
+
+export const useLocale = (): Locale => useTranslation().i18n.language as Locale;

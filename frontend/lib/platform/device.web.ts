@@ -1,0 +1,19 @@
+import { addInter } from './inter.web';
+import type { Device } from './twins';
+
+export const device: Device = {
+  fixedServer: location.origin,
+  // `crypto.randomUUID` is missing on plain http.
+  newKey: () => Array.from(crypto.getRandomValues(new Uint32Array(4)), (part) => part.toString(36)).join('-'),
+  prepare: addInter,
+  announceLanguage(locale) {
+    document.documentElement.lang = locale;
+  },
+  forgetAddress: () => history.replaceState(null, '', '/'),
+  onNetworkChange(listener) {
+    addEventListener('online', () => listener(true));
+    addEventListener('offline', () => listener(false));
+  },
+  onStoredElsewhere: (key, listener) =>
+    addEventListener('storage', (event) => event.key === key && listener()),
+};

@@ -1,0 +1,24 @@
+import latin400 from '@fontsource/inter/files/inter-latin-400-normal.woff2';
+import latin600 from '@fontsource/inter/files/inter-latin-600-normal.woff2';
+import latin700 from '@fontsource/inter/files/inter-latin-700-normal.woff2';
+import extended400 from '@fontsource/inter/files/inter-latin-ext-400-normal.woff2';
+import extended600 from '@fontsource/inter/files/inter-latin-ext-600-normal.woff2';
+
+const LATIN = 'U+0000-00FF, U+2000-206F, U+20AC, U+2212';
+const EXTENDED = 'U+0100-02BA, U+1E00-1EFF';
+
+const FACES = [
+  [latin400, '400', LATIN],
+  [latin600, '600', LATIN],
+  [latin700, '700', LATIN],
+  [extended400, '400', EXTENDED],
+  [extended600, '600', EXTENDED],
+  [extended600, '700', EXTENDED],
+] as const;
+
+/** The browser fetches a face only when some text needs it. */
+export function addInter(): void {
+  for (const [file, weight, unicodeRange] of FACES) {
+    document.fonts.add(new FontFace('Inter', `url("${file}")`, { weight, unicodeRange, display: 'swap' }));
+  }
+}

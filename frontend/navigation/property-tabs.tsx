@@ -1,0 +1,65 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Toast } from '@/components/ui/toast';
+import { PropertyContext, useProperty, type Place } from '@/lib/property';
+import { useIsWide } from '@/lib/theme';
+import { SectionsContext, type Section } from './section';
+import { SECTIONS } from './sections';
+import { Sidebar } from './sidebar';
+import { TabBar } from './tab-bar';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+function SectionStack({ section }: { section: Section }) {
+  const { can } = useProperty();
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = useIsWide() ? bottom : 0;
+  // On the web a tab out of view would stay within the keyboard's reach.
+  const display = !useIsFocused() && Platform.OS === 'web' ? 'none' : 'flex';
+  return (
+    <View style={{ flex: 1, display, paddingBottom }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(section.screens)
+          .filter(([, screen]) => can(screen.can ?? 'take_part'))
+          .map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+      </Stack.Navigator>
+    </View>
+  );
+}
+
+/** What the property's type or the user's roles rule out has no screen here, so no address reaches it either. */
+export function PropertyTabs({ place }: { place: Place }) {
+  const wide = useIsWide();
+  const { left, right } = useSafeAreaInsets();
+  const sections = useMemo(
+    () => SECTIONS.filter((section) => place.can(section.can ?? 'take_part')),
+    [place],
+  );
+  return (
+    <PropertyContext value={place}>
+      <SectionsContext value={sections}>
+        <View className="flex-1" style={{ paddingLeft: left, paddingRight: right }}>
+          <Tabs.Navigator
+            backBehavior="history"
+            screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
+            tabBar={(props) => (wide ? <Sidebar {...props} /> : <TabBar {...props} />)}
+          >
+            {sections.map((section) => (
+              <Tabs.Screen key={section.name} name={section.name}>
+                {() => <SectionStack section={section} />}
+              </Tabs.Screen>
+            ))}
+          </Tabs.Navigator>
+          <Toast className="bottom-36" />
+        </View>
+      </SectionsContext>
+    </PropertyContext>
+  );
+}

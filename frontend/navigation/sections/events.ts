@@ -1,0 +1,14 @@
+import { EventsScreen } from '@/screens/events/events-screen';
+import type { Section } from '../section';
+
+declare module '../section' {
+  interface Screens {
+    Events: { id?: string } | undefined;
+  }
+}
+
+export const events: Section = {
+  name: 'events',
+  icon: 'calendar',
+  screens: { Events: { path: 'events/:id?', component: EventsScreen } },
+};
