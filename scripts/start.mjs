@@ -1,0 +1,3 @@
+// In this process, so that Ctrl+C and SIGTERM reach the server itself.
+await import('./build.mjs');
+await import('../dist/main.js');
