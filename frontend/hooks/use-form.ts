@@ -17,8 +17,10 @@ import { useDraft } from './use-draft';
 type Readers<Values> = { [Name in keyof Values]?: (typed: string) => Reading<unknown> };
 
 /** The form's values, with typed text replaced by what its reader made of it. */
-type Read<Values, R> = Omit<Values, keyof R> & {
-  [Name in keyof R]: R[Name] extends (typed: string) => Reading<infer Value> ? Value : never;
+type Read<Values, R> = {
+  [Name in keyof Values]: R extends Record<Name, (typed: string) => Reading<infer Value>>
+    ? Value
+    : Values[Name];
 };
 
 interface FormOptions<Values, R, Input, Result> {
@@ -60,7 +62,9 @@ async function inputFrom<Values extends FieldValues, R extends Readers<Values>>(
 ): Promise<unknown> {
   const readValues: FieldValues = { ...values };
   let problems: Schemas.FieldProblems = {};
-  for (const [name, reader] of Object.entries((read ?? {}) as Record<string, (typed: string) => Reading<unknown>>)) {
+  for (const [name, reader] of Object.entries(
+    (read ?? {}) as Record<string, (typed: string) => Reading<unknown>>,
+  )) {
     const { value, problem } = reader(values[name]);
     readValues[name] = value;
     if (problem) problems[name] = values[name].trim() ? problem : { code: 'required' };
