@@ -31,6 +31,7 @@ module.exports = {
         sans: process.env.NATIVEWIND_OS === 'web' ? ['Inter', 'system-ui', 'sans-serif'] : ['Inter'],
       },
       borderRadius: { xl: '12px', '2xl': '16px', '3xl': '20px' },
+      boxShadow: { sm: '0 1px 3px rgb(15 23 42 / 0.05)' },
     },
   },
   plugins: [

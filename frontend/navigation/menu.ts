@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useHome } from '@/api/home';
 import { useProperty } from '@/lib/property';
 import { SectionsContext, topOf } from './section';
+import { forgetArrival } from './use-go';
 
 /** The sections that the user may open, with how much waits for them in each. */
 export function useMenu() {
@@ -26,5 +27,6 @@ export type MenuEntry = ReturnType<typeof useMenu>[number];
 
 /** A tab always opens at its top, so that it is a sure way home. */
 export function openEntry({ navigation }: BottomTabBarProps, { name, top }: MenuEntry): void {
+  forgetArrival();
   navigation.navigate(name, { state: { routes: [{ name: top }] } });
 }

@@ -20,6 +20,15 @@ export function useRoomForDetail(): boolean {
   return useIsWide() && width >= 1000;
 }
 
+/** The last step from one section into another, which Back retraces. */
+let arrival: { from?: string; at: ScreenName } | undefined;
+
+function noteArrival(step: typeof arrival): void {
+  arrival = step;
+}
+
+export const forgetArrival = (): void => noteArrival(undefined);
+
 /** Moves between the screens of the open property. */
 export function useGo() {
   const navigation = useNavigation();
@@ -42,12 +51,17 @@ export function useGo() {
         ? CommonActions.navigate(name, params, { pop: true })
         : CommonActions.navigate(section.name, { screen: name, params, initial: false, pop: true }),
     );
+    if (section !== here) noteArrival({ from: here?.name, at: name });
   }
 
   function back(): void {
-    if (isTop) to('More');
+    const origin = arrival?.at === route.name ? arrival.from : undefined;
+    if (origin) forgetArrival();
+    if (isTop) navigation.dispatch(CommonActions.navigate(origin ?? 'more'));
     else if (!isFirst) navigation.dispatch(StackActions.pop());
     else if (here) navigation.dispatch(StackActions.replace(topOf(here)));
+    // Someone who came here from another section goes back to it.
+    if (origin && !isTop) navigation.dispatch(CommonActions.navigate(origin));
   }
 
   return {

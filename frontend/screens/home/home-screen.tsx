@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useHome } from '@/api/home';
 import { NextBooking } from '@/components/bookings/next-booking';
 import { NextEvent } from '@/components/events/next-event';
+import { SetupSteps } from '@/components/home/setup-steps';
 import { WaitingTiles } from '@/components/home/waiting-tiles';
 import { NewestPosts } from '@/components/posts/newest-posts';
 import { Body } from '@/components/ui/body';
@@ -20,6 +21,7 @@ export function HomeScreen() {
         <Loaded query={useHome(place)}>
           {(home) => (
             <>
+              <SetupSteps home={home} />
               <WaitingTiles home={home} />
               <Heading>{t('comingUp')}</Heading>
               <NextBooking home={home} />

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { useMembers } from '@/api/members';
+import { MemberForm } from '@/components/admin/member-form';
+import { memberName } from '@/components/admin/member-name';
+import { Body } from '@/components/ui/body';
+import { NotLoaded } from '@/components/ui/loaded';
+import { Screen } from '@/components/ui/screen';
+import { Failure } from '@/lib/failure';
+import { useParams } from '@/navigation/section';
+
+export function MemberScreen() {
+  const { t } = useTranslation('admin');
+  const { id } = useParams<'Member'>();
+  const { data, error, isFetching, refetch } = useMembers();
+  const member = data?.items.find((item) => item.id === id);
+  if (!member) {
+    return (
+      <Screen title={t('members')}>
+        <Body>
+          <NotLoaded query={{ error: error ?? (!isFetching && new Failure('not_found')), refetch }} />
+        </Body>
+      </Screen>
+    );
+  }
+  const contact = [member.display_name ? member.invited_email : t('invited'), member.phone];
+  return (
+    <Screen title={memberName(member)} subtitle={contact.filter(Boolean).join(' · ')}>
+      <MemberForm key={member.id} member={member} />
+    </Screen>
+  );
+}
