@@ -5,6 +5,7 @@ import { device } from '@/lib/platform/device';
 import { keystore } from '@/lib/platform/keystore';
 import { setOnline, useConnection } from '@/store/connection';
 import { serverAddress, SESSION_KEY, useSession } from '@/store/session';
+import { useUpdate } from '@/store/update';
 import { checkHealth, finishSignOut, resumeFromCookie } from './auth';
 import { forgetSavedLists } from './cache';
 
@@ -53,6 +54,7 @@ async function start(): Promise<void> {
   await useSession.persist.rehydrate();
   followSession();
   followConnection();
+  device.keepForOffline(() => useUpdate.setState({ ready: true }));
   quietly(finishSignOut());
   quietly(resumeFromCookie());
 }

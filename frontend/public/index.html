@@ -9,6 +9,8 @@
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,

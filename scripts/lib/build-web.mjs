@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { buildServiceWorker } from './build-service-worker.mjs';
 import { compressFolder } from './compress.mjs';
 import { copyPdfjs } from './copy-pdfjs.mjs';
 import { root, run } from './run.mjs';
@@ -14,7 +15,7 @@ export const expo = (args, env) =>
     env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });
 
-/** `quick` leaves out what only makes the website smaller. */
+/** `quick` leaves out the service worker and what only makes the website smaller. */
 export const buildWeb = ({ quick = false } = {}) =>
   whenStale(
     {
@@ -28,6 +29,8 @@ export const buildWeb = ({ quick = false } = {}) =>
       fs.rmSync(folder, { recursive: true, force: true });
       expo(['export', '--platform', 'web', '--output-dir', folder], quick ? {} : TREE_SHAKING);
       copyPdfjs(folder);
-      if (!quick) await compressFolder(folder);
+      if (quick) return;
+      await buildServiceWorker(folder);
+      await compressFolder(folder);
     },
   );

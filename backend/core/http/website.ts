@@ -2,8 +2,8 @@ import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from '../errors';
 
-/** Files with a content hash in their name never change. */
-const HASHED = /[.-][0-9a-f]{32}[./\\]/;
+/** Files with a content hash or a version in their path never change. */
+const HASHED = /[.-][0-9a-f]{32}[.@]|[/\\]pdfjs[/\\]\d/;
 
 /** Serves the web export. Any other address is one of the app's screens. */
 export async function serveWebsite(app: FastifyInstance, folder: string | undefined): Promise<void> {

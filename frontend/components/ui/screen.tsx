@@ -10,6 +10,7 @@ import { Icon } from './icon';
 import { OfflineBanner } from './offline-banner';
 import { Heading, Text } from './text';
 import { Touchable } from './touchable';
+import { UpdateBanner } from './update-banner';
 
 interface Props {
   title: string;
@@ -67,6 +68,7 @@ export function Screen({ title, subtitle, actions, children }: Props) {
         </View>
       </View>
       <OfflineBanner />
+      {isTop && <UpdateBanner />}
       {children}
     </View>
   );

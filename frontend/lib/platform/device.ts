@@ -12,6 +12,7 @@ export const device: Device = {
     configure({ reachabilityShouldRun: () => false });
     AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   },
+  keepForOffline: () => undefined,
   announceLanguage: () => undefined,
   forgetAddress: () => undefined,
   onNetworkChange: (listener) => void addEventListener(({ isConnected }) => listener(isConnected !== false)),

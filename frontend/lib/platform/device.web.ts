@@ -1,4 +1,5 @@
 import { addInter } from './inter.web';
+import { keepForOffline } from './service-worker.web';
 import type { Device } from './twins';
 
 export const device: Device = {
@@ -6,6 +7,7 @@ export const device: Device = {
   // `crypto.randomUUID` is missing on plain http.
   newKey: () => Array.from(crypto.getRandomValues(new Uint32Array(4)), (part) => part.toString(36)).join('-'),
   prepare: addInter,
+  keepForOffline,
   announceLanguage(locale) {
     document.documentElement.lang = locale;
   },

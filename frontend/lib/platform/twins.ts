@@ -15,6 +15,8 @@ export interface Device {
   newKey(): string;
   /** Readies the platform, once at launch. */
   prepare(): void;
+  /** Saves the app itself for offline use, where it is not installed already. */
+  keepForOffline(onNewVersion: () => void): void;
   announceLanguage(locale: string): void;
   /** Drops the address that the app was opened at. */
   forgetAddress(): void;

@@ -1,0 +1,34 @@
+import path from 'node:path';
+
+const NEVER_CHANGES = /^(_expo|assets|pdfjs)\//;
+
+/** Writes `sw.js`, which lets the website start offline. */
+export async function buildServiceWorker(folder) {
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    swDest: path.join(folder, 'sw.js'),
+    globDirectory: folder,
+    globPatterns: [
+      '*.{html,svg,webmanifest}',
+      '_expo/**/*.{js,css}',
+      'assets/**/*.{ttf,woff2}',
+      'pdfjs/*/*.js',
+      'pdfjs/*/**/*.{wasm,pfb,ttf,icc}',
+    ],
+    // Packages' fonts are exported under a folder named node_modules, which Workbox skips by default.
+    globIgnores: [],
+    dontCacheBustURLsMatching: NEVER_CHANGES,
+    maximumFileSizeToCacheInBytes: 5_000_000,
+    navigateFallback: 'index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    importScripts: ['keep-previous.js'],
+    runtimeCaching: [
+      { urlPattern: /\/(_expo|assets|pdfjs)\//, handler: 'CacheFirst', options: { cacheName: 'kept' } },
+    ],
+    skipWaiting: true,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
