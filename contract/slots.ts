@@ -3,6 +3,7 @@ import { addDays, dateOf, HOUR, instantAt, minutesOf, type Moment } from './time
 
 export const WINDOW_DAYS = 30;
 export const MINUTES_PER_DAY = 1440;
+export const SHORTEST_SLOT = 15;
 
 export const SLOT_STATES = ['free', 'mine', 'taken', 'closed', 'past'] as const;
 export type SlotState = (typeof SLOT_STATES)[number];

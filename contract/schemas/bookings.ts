@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTES_PER_DAY, SLOT_STATES, slotsPerDay } from '../slots';
+import { MINUTES_PER_DAY, SHORTEST_SLOT, SLOT_STATES, slotsPerDay } from '../slots';
 import { date, id, instant, line, out, pageQuery, prose, timeOfDay } from './common';
 
 export const resource = z.object({
@@ -18,7 +18,7 @@ export type Resource = z.infer<typeof resource>;
 
 const resourceSettings = z.object({
   name: line(60),
-  slot_minutes: z.int().min(15).max(MINUTES_PER_DAY),
+  slot_minutes: z.int().min(SHORTEST_SLOT).max(MINUTES_PER_DAY),
   open_from: timeOfDay,
   open_to: timeOfDay,
   max_future_bookings: z.int().min(1).max(10_000),

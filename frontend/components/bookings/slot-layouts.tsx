@@ -1,0 +1,124 @@
+/** The three ways to lay out slots: a day on a phone, a week on a wide screen, a month when a day is one slot. */
+import { capitalise } from '@resident/contract/format';
+import { addDays, weekNumber, weekStart } from '@resident/contract/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { MonthCalendar } from '@/components/ui/month-calendar';
+import { Heading, Text } from '@/components/ui/text';
+import { useWords } from '@/hooks/use-words';
+import { cn } from '@/lib/cn';
+import { weekOf, type ShownSlot } from '@/lib/slot-grid';
+import { DayButton } from './day-button';
+import { DayPicker } from './day-picker';
+import { SlotButton } from './slot-button';
+import { WeekArrow, type DayChoice } from './week-arrow';
+
+interface Props extends DayChoice {
+  today: string;
+  /** The unit's quota. */
+  badges: ReactNode;
+  onSlot(slot: ShownSlot): void;
+}
+
+function TitleRow({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View className="flex-row flex-wrap items-center gap-2">
+      <Heading aria-live="polite" className="shrink grow">
+        {title}
+      </Heading>
+      {children}
+    </View>
+  );
+}
+
+export function DayLayout({ badges, onSlot, ...choice }: Props) {
+  const { days, date } = choice;
+  const words = useWords();
+  return (
+    <>
+      <DayPicker {...choice} />
+      <TitleRow title={capitalise(words.date(date, 'weekday'))}>{badges}</TitleRow>
+      <View className="-m-1 flex-row flex-wrap">
+        {days
+          .find((day) => day.date === date)
+          ?.slots.map((slot) => (
+            <View key={slot.starts_at} className="w-1/3 min-w-[6rem] p-1">
+              <SlotButton slot={slot} onPress={onSlot} />
+            </View>
+          ))}
+      </View>
+    </>
+  );
+}
+
+export function WeekLayout({ today, badges, onSlot, ...choice }: Props) {
+  const { t } = useTranslation('bookings');
+  const words = useWords();
+  const monday = weekStart(choice.date);
+  const title = t('weekTitle', {
+    week: weekNumber(monday),
+    from: words.date(monday, 'dayShort'),
+    to: words.date(addDays(monday, 6), 'dayShort'),
+  });
+  return (
+    <Card className="p-3">
+      <View className="pl-1">
+        <TitleRow title={title}>
+          {badges}
+          <WeekArrow {...choice} step={-1} variant="outline" />
+          <WeekArrow {...choice} step={1} variant="outline" />
+        </TitleRow>
+      </View>
+      <View className="-m-1 flex-row flex-wrap">
+        {weekOf(choice.days, monday).map(({ date, day }) => (
+          <View key={date} className="w-[14.28%] min-w-[4rem] gap-2 p-1">
+            <Text
+              variant="label"
+              className={cn(
+                'rounded-lg py-1 text-center',
+                !day && 'text-soft',
+                date === today && 'bg-tint text-accent',
+              )}
+            >
+              {capitalise(words.date(date, 'dayName').replace('.', ''))} {Number(date.slice(8))}
+            </Text>
+            {day ? (
+              day.slots.map((slot) => (
+                <View key={slot.starts_at}>
+                  <SlotButton slot={slot} onPress={onSlot} />
+                </View>
+              ))
+            ) : (
+              <View className="grow items-center justify-center rounded-xl bg-page p-1">
+                <Text variant="small" className="text-center">
+                  {t(date < today ? 'states.past' : 'notOpenYet')}
+                </Text>
+              </View>
+            )}
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+export function MonthLayout({ days, date: initial, badges, onSlot }: Props) {
+  const { t } = useTranslation('bookings');
+
+  function renderDay(date: string) {
+    const slot = days.find((day) => day.date === date)?.slots[0];
+    if (!slot) return <DayButton inMonth date={date} />;
+    return <SlotButton slot={slot} dayNumber={Number(date.slice(8))} onPress={onSlot} />;
+  }
+
+  return (
+    <View className="max-w-[720px] gap-3">
+      <TitleRow title={t('pickDay')}>{badges}</TitleRow>
+      <Card className="p-1.5">
+        <MonthCalendar initial={initial} min={days[0]?.date} max={days.at(-1)?.date} renderDay={renderDay} />
+      </Card>
+    </View>
+  );
+}
