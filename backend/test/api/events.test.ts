@@ -2,6 +2,7 @@ import { PAGE_SIZE } from '@resident/contract/limits';
 import { DAY, HOUR } from '@resident/contract/time';
 import { beforeEach, expect, test } from 'vitest';
 import { outcome } from '../support/client';
+import { addResource } from '../support/laundry';
 import { useServer } from '../support/use-server';
 
 const server = useServer();
@@ -141,29 +142,22 @@ test('moving away frees future places here, and leaves records and other propert
 
 test('only the creator’s own active booking in this property can be linked', async () => {
   async function book(place, person, hours) {
-    const { id: resource_id } = await place.administrator.ok.post(`${place.path}/resources`, {
-      name: `Festlokale ${hours}`,
-      slot_minutes: 60,
-      open_from: '00:00',
-      open_to: '00:00',
-      max_future_bookings: 2,
-      cancel_cutoff_hours: 0,
-    });
-    return (await person.ok.post('/bookings', { resource_id, starts_at: inHours(hours) })).id;
+    const room = await addResource(place, { name: 'Festlokale', cancel_cutoff_hours: 0 });
+    return (await room.book(person, inHours(hours))).body.id;
   }
   const other = await server.building();
   await other.add('resident', '1A', { person: sara });
   const own = await book(house, sara, 24);
   const event = await create({ booking_id: own });
   expect((await ole.ok.get(event)).booking).toEqual({
-    resource_name: 'Festlokale 24',
+    resource_name: 'Festlokale',
     status: 'active',
-    ...span(24, 25),
+    ...span(24),
   });
 
   await sara.ok.delete(`/bookings/${own}`);
   expect(await ole.ok.get(event)).toMatchObject({ cancelled: false, booking: { status: 'cancelled' } });
-  for (const booking_id of [own, await book(house, ole, 25), await book(other, sara, 26)]) {
+  for (const booking_id of [own, await book(house, ole, 24), await book(other, sara, 24)]) {
     expect(Object.keys((await submit({ booking_id })).body.fields)).toEqual(['booking_id']);
   }
 });

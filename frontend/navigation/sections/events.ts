@@ -1,14 +1,19 @@
 import { EventsScreen } from '@/screens/events/events-screen';
+import { NewEventScreen } from '@/screens/events/new-event-screen';
 import type { Section } from '../section';
 
 declare module '../section' {
   interface Screens {
     Events: { id?: string } | undefined;
+    NewEvent: undefined;
   }
 }
 
 export const events: Section = {
   name: 'events',
   icon: 'calendar',
-  screens: { Events: { path: 'events/:id?', component: EventsScreen } },
+  screens: {
+    Events: { path: 'events/:id?', component: EventsScreen },
+    NewEvent: { path: 'events/new', component: NewEventScreen },
+  },
 };
