@@ -1,9 +1,11 @@
 import { AccountsScreen } from '@/screens/accounts/accounts-screen';
+import { EditAccountsScreen } from '@/screens/accounts/edit-accounts-screen';
 import type { Section } from '../section';
 
 declare module '../section' {
   interface Screens {
-    Accounts: { id?: string } | undefined;
+    Accounts: { year?: string } | undefined;
+    EditAccounts: { year: string };
   }
 }
 
@@ -11,5 +13,8 @@ export const accounts: Section = {
   name: 'accounts',
   icon: 'bar-chart-2',
   can: 'view_accounts',
-  screens: { Accounts: { path: 'accounts/:id?', component: AccountsScreen } },
+  screens: {
+    Accounts: { path: 'accounts/:year?', component: AccountsScreen },
+    EditAccounts: { path: 'accounts/:year/edit', component: EditAccountsScreen, can: 'edit_accounts' },
+  },
 };
