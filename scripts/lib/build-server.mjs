@@ -5,7 +5,7 @@ import { whenStale } from './when-stale.mjs';
 
 const manifest = JSON.parse(fs.readFileSync(path.join(root, 'package.json'), 'utf8'));
 
-/** The server, and its thread for PDFs. Only the root's dependencies, which carry binaries or data, stay outside. */
+/** The server, and its process for PDFs. Only the root's dependencies, which carry binaries or data, stay outside. */
 export const buildServer = () =>
   whenStale(
     {
@@ -17,7 +17,7 @@ export const buildServer = () =>
       const { build } = await import('esbuild');
       await build({
         absWorkingDir: root,
-        entryPoints: { main: 'backend/main.ts', 'pdf-reader': 'backend/services/signatures/pdf-reader.js' },
+        entryPoints: { main: 'backend/main.ts', 'pdf-process': 'backend/services/signatures/pdf/tasks.ts' },
         outdir: 'dist',
         bundle: true,
         platform: 'node',

@@ -1,9 +1,8 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { formatMoment } from '@resident/contract/format';
 import type { Locale } from '@resident/contract/locale';
 import type { Signature, SignatureRequestDetail } from '@resident/contract/schemas';
-import { saveWithOriginal, type Original } from './attach-original';
+import { saveAroundOriginal } from './attach-original';
 import { Sheet, type Part } from './sheet';
 import { WORDING } from './wording';
 
@@ -11,7 +10,8 @@ interface Receipt {
   request: SignatureRequestDetail;
   propertyName: string;
   locale: Locale;
-  original?: Original;
+  /** Left out when the original cannot be attached. */
+  originalSize?: number;
 }
 
 /** UTC as well, since Danish time repeats an hour each autumn. */
@@ -23,7 +23,7 @@ const fact = (label: string, text: string | null | undefined): Part[] => (text ?
 const shown = (name: string | null, locale: Locale): string =>
   name === null ? WORDING[locale].former : name || WORDING[locale].unnamed;
 
-function summary({ request, propertyName, locale, original }: Receipt): Part[] {
+function summary({ request, propertyName, locale, originalSize }: Receipt): Part[] {
   const words = WORDING[locale];
   const completed = request.status === 'completed';
   const tally = words.tally(request.signed_count, request.signer_count);
@@ -38,7 +38,7 @@ function summary({ request, propertyName, locale, original }: Receipt): Part[] {
     ...fact(words.sent, exactly(request.created_at, locale)),
     ...fact(words.closed, exactly(request.closed_at, locale)),
     { label: 'SHA-256', text: request.sha256, style: 'code' },
-    ...fact(words.original, original ? words.attached : words.notAttached),
+    ...fact(words.original, originalSize ? words.attached : words.notAttached),
     { gap: 18 },
     { text: words.signers, style: 'heading' },
   ];
@@ -71,7 +71,7 @@ function signer({ request, locale }: Receipt, signature: Signature, index: numbe
 }
 
 export async function drawReceipt(receipt: Receipt) {
-  const { request, locale, original } = receipt;
+  const { request, locale, originalSize } = receipt;
   const words = WORDING[locale];
   const title = `${words.receipt} – ${request.title}`;
   const pdf = await PDFDocument.create({ updateMetadata: false });
@@ -80,10 +80,7 @@ export async function drawReceipt(receipt: Receipt) {
 
   const sheet = await Sheet.start(pdf);
   sheet.add(summary(receipt));
-  for (const [index, signature] of request.signatures.entries()) {
-    await letOthersRun();
-    sheet.add(signer(receipt, signature, index));
-  }
+  request.signatures.forEach((signature, index) => sheet.add(signer(receipt, signature, index)));
   sheet.add([
     'rule',
     { gap: 10 },
@@ -92,6 +89,6 @@ export async function drawReceipt(receipt: Receipt) {
   ]);
   sheet.addFooters((page, pages) => words.footer(request.id, page, pages));
 
-  const content = original ? await saveWithOriginal(pdf, original) : { body: await pdf.save() };
-  return { name: `${title}.pdf`, type: 'application/pdf', ...content };
+  if (originalSize) return { title, ...(await saveAroundOriginal(pdf, originalSize)) };
+  return { title, head: await pdf.save(), tail: new Uint8Array() };
 }

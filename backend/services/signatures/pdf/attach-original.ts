@@ -2,14 +2,7 @@
  * pdf-lib's own `attach` holds a file in memory twice and compresses it on the main thread. Here the
  * original is streamed from disk, as it is, into a gap that the written PDF leaves for it.
  */
-import { createReadStream } from 'node:fs';
-import { Readable } from 'node:stream';
 import { PDFHexString, PDFName, PDFStream, PDFString, type PDFDict, type PDFDocument } from '@cantoo/pdf-lib';
-
-export interface Original {
-  location: string;
-  size: number;
-}
 
 export const ORIGINAL_NAME = 'original.pdf';
 
@@ -34,7 +27,8 @@ class Gap extends PDFStream {
   }
 }
 
-export async function saveWithOriginal(pdf: PDFDocument, { location, size }: Original) {
+/** The PDF's bytes before and after an original of `size` bytes. */
+export async function saveAroundOriginal(pdf: PDFDocument, size: number) {
   const { context, catalog } = pdf;
   const gap = new Gap(
     context.obj({ Type: 'EmbeddedFile', Subtype: 'application/pdf', Params: { Size: size } }),
@@ -53,11 +47,5 @@ export async function saveWithOriginal(pdf: PDFDocument, { location, size }: Ori
   catalog.set(PDFName.of('PageMode'), PDFName.of('UseAttachments'));
 
   const bytes = await pdf.save({ useObjectStreams: false });
-  const [head, tail] = [bytes.slice(0, gap.position), bytes.slice(gap.position, bytes.length - size)];
-  async function* pieces(): AsyncGenerator<Uint8Array> {
-    yield head;
-    yield* createReadStream(location);
-    yield tail;
-  }
-  return { size: bytes.length, body: Readable.from(pieces(), { objectMode: false }) };
+  return { head: bytes.slice(0, gap.position), tail: bytes.slice(gap.position, bytes.length - size) };
 }
