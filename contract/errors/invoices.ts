@@ -7,11 +7,6 @@ export const invoiceErrors = {
     en: 'This file already belongs to a pending or approved invoice. Choose another file.',
     da: 'Filen hører allerede til en ventende eller godkendt faktura. Vælg en anden fil.',
   },
-  already_decided: {
-    status: 409,
-    en: 'You have already decided on this invoice.',
-    da: 'Du har allerede taget stilling til denne faktura.',
-  },
   invoice_closed: {
     status: 409,
     en: 'This invoice has already been approved, rejected or withdrawn.',

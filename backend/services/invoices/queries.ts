@@ -24,21 +24,25 @@ export const INVOICE = [
 export const invoicesOf = ({ db, property }: MemberCall) =>
   db.selectFrom('invoices').where('invoices.property_id', '=', property.id);
 
-/** The rule of who may decide: the refusal that a board member would meet, or null. */
+const hasApproved = (userId: Expression<string>) => sql`${userId} = any(invoices.approved_by)`;
+const isOwn = (userId: Expression<string>) =>
+  sql`(${userId} = invoices.uploaded_by and invoices.approvals_required > 1)`;
+
+/** The refusal that a board member would meet, or null. */
 export const obstacleFor = (userId: Expression<string>) =>
   sql<'invoice_closed' | 'already_decided' | 'own_invoice' | null>`case
     when invoices.status <> 'pending' then 'invoice_closed'
-    when ${userId} = any(invoices.approved_by) then 'already_decided'
-    when ${userId} = invoices.uploaded_by and invoices.approvals_required > 1 then 'own_invoice'
+    when ${hasApproved(userId)} then 'already_decided'
+    when ${isOwn(userId)} then 'own_invoice'
   end`;
 
-const canDecide = (userId: Expression<string>) => sql<SqlBool>`${obstacleFor(userId)} is null`;
+/** That there is no obstacle, in a form that lets the planner walk the index. */
+const canDecide = (userId: Expression<string>) =>
+  sql<SqlBool>`invoices.status = 'pending' and not ${hasApproved(userId)} and not ${isOwn(userId)}`;
 
 /** True for the invoices that the caller can decide now. */
 export const waitsForCaller = ({ user, can }: MemberCall) =>
-  can('decide_invoices')
-    ? sql<SqlBool>`invoices.status = 'pending' and ${canDecide(sql.val(user.id))}`
-    : sql<SqlBool>`false`;
+  can('decide_invoices') ? canDecide(sql.val(user.id)) : sql<SqlBool>`false`;
 
 /** Each invoice with each board member who can still decide it. */
 export const withDeciders = ({ db }: Context) =>
