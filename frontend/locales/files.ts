@@ -1,3 +1,83 @@
-export const en = {};
+export const en = {
+  chooseFile: 'Choose file',
+  addPhoto: 'Add photo',
+  camera: 'Take photo',
+  library: 'Choose photo',
+  accepts: {
+    any: 'PDF, JPEG or PNG, up to 20 MB.',
+    pdf: 'PDF, up to 20 MB.',
+    image: 'JPEG or PNG, up to 20 MB.',
+  },
+  mostPhotos: 'There is room for {{most}} photos.',
+  leftOut: 'There was not room for all the photos you chose.',
+  attached: 'Attached file',
+  required: 'Choose a file.',
+  remove: 'Remove {{name}}',
+  photo: 'Photo {{number}} of {{count}}',
+  uploading: 'Uploading {{name}}',
+  stopUpload: 'Stop the upload',
+  stillUploading: 'Wait until the file has been uploaded, and then try again.',
+  denied: {
+    camera:
+      'The app may not use the camera. Open Settings, and allow access to the camera. You can also carry on without a photo.',
+    library:
+      'The app may not see your photos. Open Settings, and allow access to photos. You can also carry on without a photo.',
+  },
+  openSettings: 'Open Settings',
+  share: 'Share',
+  download: 'Download',
+  notFetched: 'The file could not be fetched',
+  downloading: 'Fetching the file',
+  page: 'Page {{page}} of {{count}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  fullScreen: 'Full screen',
+  outdated: 'This is the copy you saved earlier. A newer version could not be fetched.',
+  failed: {
+    password: 'This PDF needs a password, so it cannot be shown here. Open it in another app.',
+    damaged: 'The file cannot be shown. It may be damaged.',
+    viewer: 'The viewer could not be loaded. Check your connection and try again.',
+  },
+};
 
-export const da: typeof en = {};
+export const da: typeof en = {
+  chooseFile: 'Vælg fil',
+  addPhoto: 'Tilføj billede',
+  camera: 'Tag billede',
+  library: 'Vælg billede',
+  accepts: {
+    any: 'PDF, JPEG eller PNG, højst 20 MB.',
+    pdf: 'PDF, højst 20 MB.',
+    image: 'JPEG eller PNG, højst 20 MB.',
+  },
+  mostPhotos: 'Der er plads til {{most}} billeder.',
+  leftOut: 'Der var ikke plads til alle de billeder, du valgte.',
+  attached: 'Vedhæftet fil',
+  required: 'Vælg en fil.',
+  remove: 'Fjern {{name}}',
+  photo: 'Billede {{number}} af {{count}}',
+  uploading: 'Sender {{name}}',
+  stopUpload: 'Stop overførslen',
+  stillUploading: 'Vent, til filen er sendt, og prøv så igen.',
+  denied: {
+    camera:
+      'Appen må ikke bruge kameraet. Åbn Indstillinger, og giv adgang til kameraet. Du kan også fortsætte uden billede.',
+    library:
+      'Appen må ikke se dine billeder. Åbn Indstillinger, og giv adgang til billeder. Du kan også fortsætte uden billede.',
+  },
+  openSettings: 'Åbn Indstillinger',
+  share: 'Del',
+  download: 'Hent',
+  notFetched: 'Filen kunne ikke hentes',
+  downloading: 'Henter filen',
+  page: 'Side {{page}} af {{count}}',
+  zoomIn: 'Zoom ind',
+  zoomOut: 'Zoom ud',
+  fullScreen: 'Fuld skærm',
+  outdated: 'Dette er den kopi, du gemte tidligere. En nyere udgave kunne ikke hentes.',
+  failed: {
+    password: 'Denne PDF kræver en adgangskode og kan ikke vises her. Åbn den i en anden app.',
+    damaged: 'Filen kan ikke vises. Den er måske beskadiget.',
+    viewer: 'Fremviseren kunne ikke indlæses. Tjek dit netværk, og prøv igen.',
+  },
+};
