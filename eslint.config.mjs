@@ -6,7 +6,7 @@ const TESTS = ['**/test/**', 'e2e/**', 'bench/**'];
 
 /** Files in `layer` may not import from the folders or packages named. */
 const forbid = (layer, names, extra = {}) => ({
-  files: [`${layer}/**`],
+  files: [`${layer}/**/*.{ts,tsx}`],
   ignores: TESTS,
   rules: {
     '@typescript-eslint/no-restricted-imports': [
