@@ -1,4 +1,3 @@
-/* global caches */
 // Runs in the service worker. A tab that is open through an update may still ask for the old version's
 // files, which the server no longer has, so they are set aside before Workbox clears them out.
 
