@@ -1,6 +1,10 @@
 import type { Entry } from './entry';
 
 export const peopleErrors = {
+  server_unknown: {
+    en: 'No building answers at that address. Check it against the link in your invitation, and check your connection.',
+    da: 'Ingen ejendom svarer på den adresse. Sammenlign med linket i din invitation, og tjek dit netværk.',
+  },
   code_unreadable: { en: 'The code has 8 digits.', da: 'Koden er på 8 cifre.' },
   wrong_code: {
     status: 401,

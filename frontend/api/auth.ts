@@ -1,6 +1,7 @@
 import type { Role } from '@resident/contract/roles';
 import type { Health, Tokens } from '@resident/contract/schemas';
 import { useQuery } from '@tanstack/react-query';
+import { Failure } from '@/lib/failure';
 import { currentLocale } from '@/lib/i18n';
 import { device } from '@/lib/platform/device';
 import { keystore } from '@/lib/platform/keystore';
@@ -13,7 +14,8 @@ const anonymous = { anonymous: true };
 export const checkHealth = async (baseURL?: string): Promise<Health> =>
   (await client.get<Health>('/health', { ...anonymous, baseURL })).data;
 
-export const useHealth = () => useQuery({ queryKey: ['health'], queryFn: () => checkHealth() });
+export const useHealth = (server: string | undefined) =>
+  useQuery({ queryKey: ['health', server], queryFn: () => checkHealth(), enabled: Boolean(server) });
 
 let revoking: Promise<void> | undefined;
 
@@ -50,6 +52,16 @@ async function signInAt(path: string, body: object): Promise<void> {
   await keystore.save(data);
   useSession.setState({ signInId: device.newKey(), refreshKey: undefined, lastPropertyId: undefined });
 }
+
+export const useChooseServer = () =>
+  useWrite(async ({ address }: { address: string }) => {
+    const health = await checkHealth(`${address}/api`).catch(() => undefined);
+    if (health?.status !== 'ok') throw new Failure('server_unknown');
+    // The last server's token must never be sent to the next.
+    await finishSignOut().catch(() => undefined);
+    await keystore.clear();
+    useSession.setState({ server: address, revokePending: false });
+  });
 
 export const useSendCode = () =>
   useWrite(async ({ email }: { email: string }) => {

@@ -1,6 +1,9 @@
 export const en = {
   welcome: 'Welcome home',
   intro: 'Book the laundry, read the notice board and find your building’s papers.',
+  server: 'Your building’s web address',
+  serverHint: 'It is in your invitation. You can paste the whole link.',
+  otherServer: 'Change address ({{server}})',
   email: 'Your e-mail',
   emailHint: 'We send you a code, so there is no password to remember.',
   signIn: 'Sign in',
@@ -26,6 +29,9 @@ export const en = {
 export const da: typeof en = {
   welcome: 'Velkommen hjem',
   intro: 'Book vaskeriet, læs opslagstavlen, og find ejendommens papirer.',
+  server: 'Ejendommens webadresse',
+  serverHint: 'Den står i din invitation. Du kan indsætte hele linket.',
+  otherServer: 'Skift adresse ({{server}})',
   email: 'Din e-mail',
   emailHint: 'Vi sender dig en kode, så du ikke skal huske en adgangskode.',
   signIn: 'Log ind',

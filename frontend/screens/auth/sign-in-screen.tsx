@@ -5,29 +5,44 @@ import { CodeForm } from '@/components/auth/code-form';
 import { DemoSignIn } from '@/components/auth/demo-sign-in';
 import { EmailForm } from '@/components/auth/email-form';
 import { LanguagePills } from '@/components/auth/language-pills';
+import { ServerForm } from '@/components/auth/server-form';
+import { Button } from '@/components/ui/button';
 import { Porch } from '@/components/ui/porch';
-import { useSession } from '@/store/session';
+import { device } from '@/lib/platform/device';
+import { serverAddress, useSession } from '@/store/session';
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
-  const demo = useHealth().data?.demo;
-  const [address, setAddress] = useState({ email: '', sent: false });
+  const server = useSession(serverAddress);
+  const demo = useHealth(server).data?.demo;
+  const [step, setStep] = useState<'server' | 'email' | 'code'>(server ? 'email' : 'server');
+  const [email, setEmail] = useState('');
 
-  if (address.sent) {
+  function askForCode(sentTo: string): void {
+    setEmail(sentTo);
+    setStep('code');
+  }
+
+  if (step === 'code') {
     return (
-      <Porch title={t('codeTitle')} text={t('codeSent', { email: address.email })}>
-        <CodeForm email={address.email} onBack={() => setAddress({ ...address, sent: false })} />
+      <Porch title={t('codeTitle')} text={t('codeSent', { email })}>
+        <CodeForm email={email} onBack={() => setStep('email')} />
       </Porch>
     );
   }
   return (
     <Porch title={t('welcome')} text={t('intro')}>
-      {demo ? (
-        <DemoSignIn />
-      ) : (
-        <EmailForm email={address.email} onSent={(email) => setAddress({ email, sent: true })} />
-      )}
+      {step === 'server' && <ServerForm address={server} onDone={() => setStep('email')} />}
+      {step === 'email' && (demo ? <DemoSignIn /> : <EmailForm email={email} onSent={askForCode} />)}
       <LanguagePills className="justify-center" onChange={(locale) => useSession.setState({ locale })} />
+      {step === 'email' && !device.fixedServer && (
+        <Button
+          small
+          variant="ghost"
+          label={t('otherServer', { server })}
+          onPress={() => setStep('server')}
+        />
+      )}
     </Porch>
   );
 }
