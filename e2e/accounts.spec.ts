@@ -1,3 +1,6 @@
+import fs from 'node:fs/promises';
+import { makePdf } from '../backend/test/support/samples';
+import { attach } from './support/files';
 import { button, expect, field, test, text } from './support/fixtures';
 
 const LONG = 'Renter og bidrag på realkreditlån samt øvrige finansielle omkostninger';
@@ -70,4 +73,29 @@ test('the administrator adds, corrects and deletes lines', async ({ server, open
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await expect(text(page, '3.144,10 kr.')).toBeVisible();
+});
+
+test('the annual report is uploaded, read, downloaded and removed, and the lines stay', async ({
+  server,
+  open,
+}) => {
+  const house = await server.building();
+  await house.administrator.ok.put('/accounts', { property_id: house.id, year: 2026, lines: LINES });
+  const buffer = await makePdf();
+  const editor = await open(house.administrator, `/p/${house.id}/accounts/2026/edit`);
+  await button(editor, 'Upload report').click();
+  await attach(editor, button(editor, 'Choose file'), { name: 'Årsrapport 2026.pdf', buffer });
+  await button(editor, 'Save').click();
+  await expect(button(editor, 'Replace report')).toBeVisible();
+
+  const page = await open(await house.add('board', '1A'), `/p/${house.id}/accounts`);
+  await button(page, /Annual report 2026/).click();
+  await expect(page.getByRole('document').locator('canvas')).toBeVisible();
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
+  expect((await fs.readFile(await download.path())).equals(buffer)).toBe(true);
+
+  await button(editor, 'Remove report').click();
+  await button(editor.getByRole('dialog'), 'Remove report').click();
+  await expect(text(editor, 'Not uploaded yet')).toBeVisible();
+  expect(await house.administrator.ok.get('/accounts')).toMatchObject({ report_path: null, lines: LINES });
 });

@@ -8,7 +8,7 @@ import { G, Rect, Text } from 'react-native-svg';
 import { useColors } from '@/lib/theme';
 
 /** The library keeps this much room for axes, even hidden ones. */
-const AXES = { left: 18, right: 14, top: 18, bottom: 34 };
+const AXES = { left: 10, right: 14, top: 18, bottom: 34 };
 const ROW_HEIGHT = 62;
 const FONT_SIZE = 14;
 /** SVG text cannot be measured or wrapped. This is Inter's average width, with some to spare. */
@@ -65,7 +65,7 @@ export function CategoryBars({ rows, width }: { rows: Row[]; width: number }) {
       style={{
         marginLeft: -AXES.left,
         marginRight: -AXES.right,
-        marginTop: -4,
+        marginTop: -12,
         marginBottom: -AXES.bottom,
         pointerEvents: 'none',
       }}

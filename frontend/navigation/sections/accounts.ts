@@ -1,10 +1,12 @@
 import { AccountsScreen } from '@/screens/accounts/accounts-screen';
+import { AnnualReportScreen } from '@/screens/accounts/annual-report-screen';
 import { EditAccountsScreen } from '@/screens/accounts/edit-accounts-screen';
 import type { Section } from '../section';
 
 declare module '../section' {
   interface Screens {
     Accounts: { year?: string } | undefined;
+    AnnualReport: { year: string };
     EditAccounts: { year: string };
   }
 }
@@ -15,6 +17,7 @@ export const accounts: Section = {
   can: 'view_accounts',
   screens: {
     Accounts: { path: 'accounts/:year?', component: AccountsScreen },
+    AnnualReport: { path: 'accounts/:year/report', component: AnnualReportScreen },
     EditAccounts: { path: 'accounts/:year/edit', component: EditAccountsScreen, can: 'edit_accounts' },
   },
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccounts } from '@/api/accounts';
 import { LineDialog, type LineEdit } from '@/components/accounts/line-dialog';
 import { LineList } from '@/components/accounts/line-list';
+import { ReportEditor } from '@/components/accounts/report-editor';
 import { ActionBar, Body } from '@/components/ui/body';
 import { Button } from '@/components/ui/button';
 import { Loaded } from '@/components/ui/loaded';
@@ -21,6 +22,7 @@ export function EditAccountsScreen() {
         <Loaded query={query}>
           {(accounts) => (
             <>
+              <ReportEditor accounts={accounts} />
               <LineList accounts={accounts} onEdit={(line) => setEditing({ accounts, line })} />
             </>
           )}
