@@ -1,4 +1,4 @@
-import type { Booking, EventDetail, EventSummary, NewEvent } from '@resident/contract/schemas';
+import type { EventDetail, EventSummary, NewEvent } from '@resident/contract/schemas';
 import { useQueryClient } from '@tanstack/react-query';
 import { useProperty } from '@/lib/property';
 import { keyOf, usePages, useRead } from './use-read';
@@ -7,8 +7,6 @@ import { useWrite, type Send } from './use-write';
 export const useEvents = () => usePages<EventSummary>(`${useProperty().path}/events`);
 
 export const useEvent = (id: string) => useRead<EventDetail>(`/events/${id}`);
-
-export const useLinkableBookings = () => usePages<Booking>(`${useProperty().path}/bookings`);
 
 /** Each write answers with the event, which is shown at once. */
 function useEventWrite<Input = void>(write: (input: Input, send: Send) => Promise<EventDetail>) {

@@ -15,7 +15,10 @@ export function Totals({ accounts }: { accounts: Accounts }) {
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="max-w-full">
           <Heading variant="meta">{t('balance', { year })}</Heading>
-          <Text variant="figure">{formatAmount(balance)}</Text>
+          {/* Growth is capped, so that the figure is not split across lines. */}
+          <Text variant="figure" maxFontSizeMultiplier={1.3} className="web:text-[length:min(1.625rem,10vw)]">
+            {formatAmount(balance)}
+          </Text>
         </View>
         {balance > 0 && <Badge tone="good" icon="trending-up" label={t('surplus')} />}
         {balance < 0 && <Badge tone="bad" icon="trending-down" label={t('deficit')} />}

@@ -10,7 +10,7 @@ export function useEventWords({ starts_at, ends_at, capacity, attendee_count: co
   const words = useWords();
   const thisYear = dateOf(useNow()).slice(0, 4) === dateOf(starts_at).slice(0, 4);
   return {
-    start: capitalise(words.moment(starts_at, thisYear ? 'weekday' : 'long')),
+    start: capitalise(words.moment(starts_at, thisYear ? 'weekdayShort' : 'long')),
     span: capitalise(words.span(starts_at, ends_at, thisYear ? 'weekday' : 'full')),
     going: capacity === null ? t('going', { count }) : t('goingOf', { count, capacity }),
   };
