@@ -90,7 +90,7 @@ test('the annual report is uploaded, read, downloaded and removed, and the lines
 
   const page = await open(await house.add('board', '1A'), `/p/${house.id}/accounts`);
   await button(page, /Annual report 2026/).click();
-  await expect(page.getByRole('document').locator('canvas')).toBeVisible();
+  await expect(page.getByRole('document', { name: 'Annual report' }).locator('canvas')).toBeVisible();
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Download').click()]);
   expect((await fs.readFile(await download.path())).equals(buffer)).toBe(true);
 
