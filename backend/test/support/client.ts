@@ -1,7 +1,7 @@
 /** Calls the API over HTTP. `client.post(...)` gives the whole answer; `client.ok.post(...)` the body of a success. */
 export function clientFor(url, token?) {
   async function call(method, path, body?, headers = {}) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
     const response = await fetch(`${url}/api${path}`, {
       method,
       body: isJson ? JSON.stringify(body) : body,
