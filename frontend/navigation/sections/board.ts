@@ -1,14 +1,19 @@
 import { BoardScreen } from '@/screens/posts/board-screen';
+import { NewPostScreen } from '@/screens/posts/new-post-screen';
 import type { Section } from '../section';
 
 declare module '../section' {
   interface Screens {
     Board: { id?: string } | undefined;
+    NewPost: undefined;
   }
 }
 
 export const board: Section = {
   name: 'board',
   icon: 'message-square',
-  screens: { Board: { path: 'board/:id?', component: BoardScreen } },
+  screens: {
+    Board: { path: 'board/:id?', component: BoardScreen },
+    NewPost: { path: 'board/new', component: NewPostScreen },
+  },
 };
