@@ -1,11 +1,10 @@
-import { MAX_POST_IMAGE_EDGE } from '@resident/contract/posts';
 import { useTranslation } from 'react-i18next';
 import { useReply } from '@/api/contact';
-import { FileField } from '@/components/files/file-field';
 import { Submit } from '@/components/form/submit';
 import { TextField } from '@/components/form/text-field';
 import { Notice } from '@/components/ui/notice';
 import { useForm, type Form } from '@/hooks/use-form';
+import { MessagePhoto } from './message-photo';
 import { EMPTY_MESSAGE, withOptionalPhoto } from './message-values';
 
 export function ReplyForm({ id, closed }: { id: string; closed: boolean }) {
@@ -32,13 +31,7 @@ export function ReplyForm({ id, closed }: { id: string; closed: boolean }) {
   return (
     <>
       {text}
-      <FileField
-        form={form}
-        name="photo_path"
-        label={t('photo')}
-        accept="image"
-        longestEdge={MAX_POST_IMAGE_EDGE}
-      />
+      <MessagePhoto form={form} />
       <Submit form={form} icon="send" label={t('sendReply')} />
     </>
   );

@@ -1,9 +1,8 @@
 import { CONTACT_CATEGORIES } from '@resident/contract/contact';
-import { MAX_POST_IMAGE_EDGE } from '@resident/contract/posts';
 import { useTranslation } from 'react-i18next';
 import { useOpenRequest } from '@/api/contact';
+import { MessagePhoto } from '@/components/contact/message-photo';
 import { EMPTY_MESSAGE, withOptionalPhoto } from '@/components/contact/message-values';
-import { FileField } from '@/components/files/file-field';
 import { ChoiceField } from '@/components/form/choice-field';
 import { SubmitBar } from '@/components/form/submit';
 import { TextField } from '@/components/form/text-field';
@@ -36,13 +35,7 @@ export function NewContactRequestScreen() {
         <TextField form={form} name="subject" label={t('subject')} />
         <ChoiceField form={form} name="category" label={t('category')} options={categories} />
         <TextField form={form} name="body" label={t('message')} hint={t(`readers.${to_role}`)} multiline />
-        <FileField
-          form={form}
-          name="photo_path"
-          label={t('photo')}
-          accept="image"
-          longestEdge={MAX_POST_IMAGE_EDGE}
-        />
+        <MessagePhoto form={form} />
       </Body>
       <SubmitBar form={form} icon="send" label={t('send')} />
     </Screen>
