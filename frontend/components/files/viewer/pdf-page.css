@@ -43,3 +43,8 @@
 .pdf-text[data-main-rotation='270'] {
   transform: rotate(270deg) translateX(-100%);
 }
+
+/* pdf.js measures words on a canvas that it appends to the page. */
+.hiddenCanvasElement {
+  display: none;
+}
