@@ -1,7 +1,55 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSignatureRequest } from '@/api/signatures';
+import { RequestDetail } from '@/components/signatures/request-detail';
+import { RequestList } from '@/components/signatures/request-list';
+import { RequestBadge, useRequestDate } from '@/components/signatures/request-status';
+import { ActionBar, Body } from '@/components/ui/body';
+import { Button } from '@/components/ui/button';
+import { ListDetail } from '@/components/ui/list-detail';
+import { NotLoaded } from '@/components/ui/loaded';
 import { Screen } from '@/components/ui/screen';
+import { useProperty } from '@/lib/property';
+import { useGo, useRoomForDetail, useSelection } from '@/navigation/use-go';
 
 export function SignScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('sections.sign')}>{null}</Screen>;
+  const { t } = useTranslation(['signatures', 'common']);
+  const { id, alone, select } = useSelection();
+  const beside = useRoomForDetail();
+  const go = useGo();
+  const dateLine = useRequestDate();
+  const query = useSignatureRequest(id);
+  const request = query.data;
+
+  const send = useProperty().can('send_for_signing') && (
+    <Button writes small={beside} icon="send" label={t('send')} onPress={() => go.to('SendForSigning')} />
+  );
+  const bar =
+    alone && request
+      ? { title: request.title, subtitle: dateLine(request), actions: <RequestBadge request={request} /> }
+      : { title: t('common:sections.sign'), actions: beside && send };
+
+  return (
+    <Screen {...bar}>
+      <ListDetail
+        hint={{ icon: 'edit-3', text: t('chooseOne') }}
+        list={
+          <View className="flex-1">
+            <RequestList selected={id} onSelect={select} />
+            {send && !beside && <ActionBar>{send}</ActionBar>}
+          </View>
+        }
+        detail={
+          id &&
+          (request ? (
+            <RequestDetail key={id} request={request} titled={!alone} refetch={query.refetch} />
+          ) : (
+            <Body>
+              <NotLoaded query={query} />
+            </Body>
+          ))
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,34 @@
+import { capitalise } from '@resident/contract/format';
+import type { SignatureRequest, SignatureRequestStatus } from '@resident/contract/schemas';
+import { dateOf } from '@resident/contract/time';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/badge';
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/components/ui/tone';
+import { useWords } from '@/hooks/use-words';
+
+export const STATUS_LOOK: Record<SignatureRequestStatus, { tone: Tone; icon: IconName }> = {
+  open: { tone: 'waiting', icon: 'clock' },
+  completed: { tone: 'good', icon: 'check' },
+  declined: { tone: 'bad', icon: 'x' },
+  expired: { tone: 'neutral', icon: 'clock' },
+  withdrawn: { tone: 'neutral', icon: 'corner-up-left' },
+};
+
+export function RequestBadge({ request }: { request: SignatureRequest }) {
+  const { t } = useTranslation('signatures');
+  const { status, replaced, signed_count: signed, signer_count: all } = request;
+  if (status === 'open' && replaced) return <Badge tone="bad" icon="alert-triangle" label={t('replaced')} />;
+  const label = status === 'open' ? t('progress', { signed, all }) : t(`status.${status}`);
+  return <Badge {...STATUS_LOOK[status]} label={label} />;
+}
+
+/** The date that matters: the deadline while a request is open, and afterwards the day it ended. */
+export function useRequestDate(): (request: SignatureRequest) => string {
+  const { t } = useTranslation('signatures');
+  const words = useWords();
+  return ({ closed_at, expires_at, can_sign }) =>
+    closed_at
+      ? capitalise(words.day(dateOf(closed_at)))
+      : t(can_sign ? 'signBy' : 'deadline', { day: words.day(dateOf(expires_at)) });
+}
