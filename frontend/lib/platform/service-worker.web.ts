@@ -12,7 +12,8 @@ export function keepForOffline(onNewVersion: () => void): void {
   });
 
   async function register(): Promise<void> {
-    const registration = await workers.register('/sw.js');
+    await workers.register('/sw.js');
+    const registration = await workers.ready;
     // An app on the home screen may go weeks without a page load, which is when browsers look for updates.
     document.addEventListener('visibilitychange', () => void registration.update().catch(() => undefined));
   }
