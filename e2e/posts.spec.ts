@@ -28,7 +28,10 @@ test('Acceptance check 6: Notice board post', async ({ server, open }) => {
   await expect(button(reader, 'Delete post')).toHaveCount(0);
 });
 
-test('a large photo is shrunk before it is sent, and shows in the post', async ({ server, open }) => {
+test('a large photo is shrunk before it is sent, and its author deletes the post', async ({
+  server,
+  open,
+}) => {
   const house = await server.building();
   const page = await open(house.administrator, `/p/${house.id}/board/new`);
   await field(page, 'Title').fill('Bicycle');
@@ -46,6 +49,10 @@ test('a large photo is shrunk before it is sent, and shows in the post', async (
     'naturalWidth',
     2000,
   );
+
+  await button(page, 'Delete post').click();
+  await button(page, 'Delete').click();
+  await expect(text(page, 'No posts yet. Start the conversation.')).toBeVisible();
 });
 
 test('staff pin, comment on and delete a former resident’s post', async ({ server, open }) => {
