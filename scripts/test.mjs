@@ -15,6 +15,10 @@ const SUITES = [
     command: 'node scripts/build.mjs && node scripts/check-first-screen.mjs && npx playwright test',
   },
   { name: 'process', needs: 'postgresql', command: 'npx vitest run --project process' },
+  {
+    name: 'phone-bundles',
+    command: 'node scripts/check-phone-config.mjs && node scripts/export-phone-bundles.mjs',
+  },
   { name: 'postgres', needs: 'postgresql', command: 'npx vitest run --project postgres' },
   { name: 'embedded', command: 'npx vitest run --project embedded' },
   { name: 'unit', command: 'npx vitest run --project unit' },

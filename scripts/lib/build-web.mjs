@@ -3,17 +3,11 @@ import path from 'node:path';
 import { buildServiceWorker } from './build-service-worker.mjs';
 import { compressFolder } from './compress.mjs';
 import { copyPdfjs } from './copy-pdfjs.mjs';
-import { root, run } from './run.mjs';
+import { expo } from './expo.mjs';
+import { root } from './run.mjs';
 import { whenStale } from './when-stale.mjs';
 
 const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
-
-/** Runs the Expo command line without its calls home. */
-export const expo = (args, env) =>
-  run('npx', ['expo', ...args], {
-    cwd: path.join(root, 'frontend'),
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-  });
 
 /** `quick` leaves out the service worker and what only makes the website smaller. */
 export const buildWeb = ({ quick = false } = {}) =>
@@ -27,7 +21,7 @@ export const buildWeb = ({ quick = false } = {}) =>
       console.log('Building the website. This takes a minute or two.');
       const folder = path.join(root, 'dist/web');
       fs.rmSync(folder, { recursive: true, force: true });
-      expo(['export', '--platform', 'web', '--output-dir', folder], quick ? {} : TREE_SHAKING);
+      expo(['export', '--platform', 'web', '--output-dir', folder], { env: quick ? {} : TREE_SHAKING });
       copyPdfjs(folder);
       if (quick) return;
       await buildServiceWorker(folder);
