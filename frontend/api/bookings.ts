@@ -1,10 +1,6 @@
 import type { Booking, NewBooking, Revocation } from '@resident/contract/schemas';
-import { dateOf } from '@resident/contract/time';
-import { useMutation } from '@tanstack/react-query';
 import { hasCode } from '@/lib/failure';
-import { deviceFiles } from '@/lib/files/device-files';
 import { useProperty } from '@/lib/property';
-import { client } from './client';
 import { usePages } from './use-read';
 import { useWrite } from './use-write';
 
@@ -25,14 +21,3 @@ export const useCancelBooking = () => useWrite((id: string, send) => send('DELET
 
 export const useRevokeBooking = (id: string) =>
   useWrite((input: Revocation, send) => send<Booking>('POST', `/bookings/${id}/revoke`, input));
-
-export const useAddToCalendar = () =>
-  useMutation({
-    async mutationFn({ id, starts_at }: Booking) {
-      const { data: bytes } = await client.get<ArrayBuffer>(`/bookings/${id}/calendar.ics`, {
-        responseType: 'arraybuffer',
-      });
-      const name = `booking-${dateOf(starts_at)}.ics`;
-      await deviceFiles.share(deviceFiles.hold({ name, type: 'text/calendar', bytes }));
-    },
-  });

@@ -2,6 +2,7 @@ import type { Booking } from '@resident/contract/schemas';
 import { lastDayOfWindow } from '@resident/contract/slots';
 import { dateOf } from '@resident/contract/time';
 import { useTranslation } from 'react-i18next';
+import { ShareButton } from '@/components/files/share-button';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -17,11 +18,10 @@ import { Rule } from './resource-rules';
 interface Props {
   booking: Booking;
   now: Date;
-  onCalendar(): void;
   onCancel(): void;
 }
 
-export function BookingCard({ booking, now, onCalendar, onCancel }: Props) {
+export function BookingCard({ booking, now, onCancel }: Props) {
   const { t } = useTranslation('bookings');
   const { units } = useProperty();
   const words = useBookingWords();
@@ -53,13 +53,11 @@ export function BookingCard({ booking, now, onCalendar, onCancel }: Props) {
             className="grow"
           />
         )}
-        <Button
+        <ShareButton
           small
-          writes
-          variant="outline"
           icon="calendar"
           label={t('addToCalendar')}
-          onPress={onCalendar}
+          path={`/bookings/${booking.id}/calendar.ics`}
           className="grow"
         />
         <Button

@@ -1,11 +1,10 @@
 import type { Booking } from '@resident/contract/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddToCalendar, useMyBookings } from '@/api/bookings';
+import { useMyBookings } from '@/api/bookings';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
-import { FailureNotice } from '@/components/ui/notice';
 import { useNow } from '@/hooks/use-now';
 import { useGo } from '@/navigation/use-go';
 import { BookingCard } from './booking-card';
@@ -18,7 +17,6 @@ export function MyBookings({ header }: { header: ReactNode }) {
   const now = useNow();
   const bookings = useMyBookings();
   const cancelled = useMyBookings('cancelled').data;
-  const calendar = useAddToCalendar();
   const [cancelling, setCancelling] = useState<Booking>();
 
   return (
@@ -31,14 +29,13 @@ export function MyBookings({ header }: { header: ReactNode }) {
             {cancelled?.map((booking) => (
               <CancelledNotice key={booking.id} booking={booking} />
             ))}
-            <FailureNotice error={calendar.error} />
           </>
         }
         renderItem={(booking) => (
           <BookingCard
             booking={booking}
             now={now}
-            onCalendar={() => calendar.mutate(booking)}
+
             onCancel={() => setCancelling(booking)}
           />
         )}

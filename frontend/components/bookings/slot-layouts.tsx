@@ -114,11 +114,11 @@ export function MonthLayout({ days, date: initial, badges, onSlot }: Props) {
   }
 
   return (
-    <View className="max-w-[720px] gap-3">
+    <>
       <TitleRow title={t('pickDay')}>{badges}</TitleRow>
       <Card className="p-1.5">
         <MonthCalendar initial={initial} min={days[0]?.date} max={days.at(-1)?.date} renderDay={renderDay} />
       </Card>
-    </View>
+    </>
   );
 }

@@ -74,8 +74,7 @@ export function ResourceForm({ resource }: { resource?: Resource }) {
     draft: `resource ${resource?.id ?? 'new'}`,
     onDone() {
       toast(t('common:saved'));
-      if (resource) go.back();
-      else go.to('Resources');
+      go.back();
     },
   });
   const { control, getValues, reset } = form.fields;
