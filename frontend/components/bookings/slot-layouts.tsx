@@ -44,7 +44,7 @@ export function DayLayout({ badges, onSlot, ...choice }: Props) {
         {days
           .find((day) => day.date === date)
           ?.slots.map((slot) => (
-            <View key={slot.starts_at} className="w-1/3 min-w-[6rem] p-1">
+            <View key={slot.starts_at} className="w-1/3 min-w-[5.5rem] p-1">
               <SlotButton slot={slot} onPress={onSlot} />
             </View>
           ))}
