@@ -25,7 +25,8 @@ const inLanguage = ({ name, camera, photos }: typeof TEXTS.en) => ({
   android: { app_name: name },
 });
 
-const inter = (folder: string) => require.resolve(`@expo-google-fonts/inter/${folder}/Inter_${folder}.ttf`);
+// Expo's font plugin resolves package paths.
+const inter = (folder: string) => `@expo-google-fonts/inter/${folder}/Inter_${folder}.ttf`;
 const INTER = [
   { path: inter('400Regular'), weight: 400 },
   { path: inter('600SemiBold'), weight: 600 },
