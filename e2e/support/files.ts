@@ -19,15 +19,5 @@ export async function attach(page, opener, ...files) {
   await expect(page.getByRole('progressbar', { name: /^(Uploading|Sender) / })).toHaveCount(0);
 }
 
-/** How many pixels of a drawn page are not paper. */
-export const inkOn = (canvas) =>
-  canvas.evaluate((drawn) => {
-    const { data } = drawn.getContext('2d').getImageData(0, 0, drawn.width, drawn.height);
-    let ink = 0;
-    for (let at = 0; at < data.length; at += 4)
-      if (data[at + 3] && Math.min(data[at], data[at + 1]) < 200) ink++;
-    return ink;
-  });
-
 export const drawnPage = (page, number = 1) =>
   page.getByRole('document').locator(`[data-page="${number}"] canvas`);
