@@ -1,5 +1,6 @@
 import { FILE_TYPES } from '@resident/contract/limits';
 import type { StoredFile } from '@resident/contract/schemas';
+import { MINUTE } from '@resident/contract/time';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { fileKey } from '@/api/files';
@@ -65,7 +66,7 @@ export function useAttach({ accept, room, longestEdge, onBusy, onUploaded }: Opt
       throw new Failure(accept === 'pdf' ? 'file_not_pdf' : 'file_not_image');
     // Showing it needs no download.
     const queryKey = fileKey(propertyId, stored.file_path);
-    queries.setQueryDefaults(queryKey, { meta: { unsaved: true } });
+    queries.setQueryDefaults(queryKey, { gcTime: MINUTE, meta: { unsaved: true } });
     queries.setQueryData(queryKey, { file: { ...file, name: stored.name, type: stored.type } });
     onUploaded(stored);
   }
