@@ -58,6 +58,10 @@ test('Mine holds the unit’s documents, and Property is narrowed by folder and 
   await choice(page, 'All').click();
   await page.getByLabel('Search by title').pressSequentially('årsm');
   await expect(rows).toHaveText([/Årsmøde/]);
+  await page.context().setOffline(true);
+  await page.getByLabel('Search by title').fill('orden');
+  await expect(rows).toHaveText([/Husorden/]);
+  await page.context().setOffline(false);
   await page.getByRole('tab', { name: 'Mine' }).click();
   await expect(rows).toHaveText([/Andelsbevis/]);
   await expect(button(page, 'Upload')).toHaveCount(0);

@@ -1,8 +1,9 @@
 import type { DocumentScope } from '@resident/contract/documents';
 import type { DocumentFolder, List, NewDocument, PropertyDocument } from '@resident/contract/schemas';
+import { matchKey } from '@resident/contract/text';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { hasCode } from '@/lib/failure';
+import { hasCode, isTransient } from '@/lib/failure';
 import { savedFiles } from '@/lib/files/saved-files';
 import { useProperty } from '@/lib/property';
 import { savedFilesKey, useOwner, useStoredFile } from './files';
@@ -16,11 +17,21 @@ export interface DocumentFilter {
   search?: string;
 }
 
-export const useDocuments = (filter: DocumentFilter) =>
-  usePages<PropertyDocument>(`${useProperty().path}/documents`, {
+const matches = (item: PropertyDocument, { folder, search = '' }: DocumentFilter): boolean =>
+  (!folder || item.folder === folder) &&
+  (matchKey(item.title).includes(matchKey(search)) || matchKey(item.unit_label ?? '') === matchKey(search));
+
+/** Offline, a folder or a search that has not been saved is picked from the saved list. */
+export function useDocuments(filter: DocumentFilter) {
+  const path = `${useProperty().path}/documents`;
+  const whole = usePages<PropertyDocument>(path, { params: { scope: filter.scope } });
+  const narrowed = usePages<PropertyDocument>(path, {
     params: { ...filter },
     search: Boolean(filter.search),
   });
+  if (narrowed.data || !isTransient(narrowed.error)) return narrowed;
+  return { ...narrowed, data: whole.data?.filter((item) => matches(item, filter)) };
+}
 
 export const useDocumentFolders = () =>
   useRead<List<DocumentFolder>>(`${useProperty().path}/document-folders`);
