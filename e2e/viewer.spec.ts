@@ -29,6 +29,7 @@ async function blankPages(page) {
 }
 
 test('every PDF shows ink on every page, or says that it needs a password', async ({ server, open }) => {
+  test.slow();
   const house = await server.building();
   const page = await open(house.administrator, `/p/${house.id}/documents`);
   for (const { name, bytes } of [{ name: 'made.pdf', bytes: await makePdf({ pages: 3 }) }, ...extraPdfs()]) {

@@ -1,7 +1,9 @@
 import { DOCUMENT_SCOPES, STANDARD_FOLDERS } from '@resident/contract/documents';
 import type { PropertyDocument } from '@resident/contract/schemas';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocumentFolders, useSavedState, type DocumentFilter, type useDocuments } from '@/api/documents';
+import { preparePdfPages } from '@/components/files/viewer/pdf-pages';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -83,6 +85,7 @@ export function DocumentList({ documents, selectedId, onSelect, onUpload, ...fil
   const { t } = useTranslation('documents');
   const words = useDocumentWords();
   const savedState = useSavedState();
+  useEffect(() => preparePdfPages(), []);
 
   function badgeOf(item: PropertyDocument) {
     if (item.staff_only) return <Badge tone="waiting" icon="lock" label={t('staffOnly')} />;

@@ -20,6 +20,7 @@ function Column({
 }: PagesProps & { pdf: PDFDocumentProxy }) {
   const [scrolled, setScrolled] = useState(0);
   const [measured, setMeasured] = useState<Record<number, number>>({});
+  const [anyDrawn, setAnyDrawn] = useState(false);
   const width = pageWidthIn(frame.width, zoom);
   // A page that has not been near the frame yet is taken to be like the first.
   const tops = useMemo(() => {
@@ -34,8 +35,9 @@ function Column({
   const reportPage = useEffectEvent(onPage);
   useEffect(() => reportPage(current + 1, pdf.numPages), [current, pdf]);
 
-  const first = pageAt(tops, scrolled - frame.height);
-  const last = pageAt(tops, scrolled + 2 * frame.height);
+  // Its neighbours wait for the first page, which would otherwise share the worker with them.
+  const first = anyDrawn ? pageAt(tops, scrolled - frame.height) : current;
+  const last = anyDrawn ? pageAt(tops, scrolled + 2 * frame.height) : current;
   const near = Array.from({ length: last - first + 1 }, (_, offset) => first + offset);
   return (
     <PanArea label={label} width={width + 2 * PAGE_GAP} height={tops.at(-1) ?? 0} onScroll={setScrolled}>
@@ -49,7 +51,10 @@ function Column({
             width={width}
             place={{ top, left: PAGE_GAP, height: next - top - PAGE_GAP }}
             onShape={(shape) => setMeasured((known) => (known[index] ? known : { ...known, [index]: shape }))}
-            onDrawn={() => index === current && onRendered()}
+            onDrawn={() => {
+              setAnyDrawn(true);
+              onRendered();
+            }}
             onFailed={() => onFailed('damaged')}
           />
         );
