@@ -34,7 +34,6 @@ export const en = {
     withdrawn: 'Withdrawn',
   },
   progress: '{{approvals}} of {{required}}',
-  progressApproved: '{{approvals}} of {{required}} approvals',
   overdue: 'Overdue',
   possibleDuplicate: 'Possible duplicate',
   numbered: '{{kind}} no. {{number}}',
@@ -69,7 +68,7 @@ export const en = {
   thisOne: 'This one',
   resembles: 'It resembles',
   previous: 'Earlier from {{supplier}}',
-  noPrevious: 'This is the first invoice from this supplier.',
+  noPrevious: 'There are no earlier invoices from this supplier.',
   trail: 'Record',
   steps: {
     entered: 'Entered by {{name}}',
@@ -166,7 +165,6 @@ export const da: typeof en = {
     withdrawn: 'Trukket tilbage',
   },
   progress: '{{approvals}} af {{required}}',
-  progressApproved: '{{approvals}} af {{required}} godkendelser',
   overdue: 'Forfalden',
   possibleDuplicate: 'Mulig dublet',
   numbered: '{{kind}} nr. {{number}}',
@@ -201,7 +199,7 @@ export const da: typeof en = {
   thisOne: 'Denne',
   resembles: 'Den ligner',
   previous: 'Tidligere fra {{supplier}}',
-  noPrevious: 'Det er den første faktura fra denne leverandør.',
+  noPrevious: 'Der er ingen tidligere fakturaer fra denne leverandør.',
   trail: 'Forløb',
   steps: {
     entered: 'Oprettet af {{name}}',

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { InvoiceRow } from './invoice-row';
 import { useInvoiceWords } from './use-invoice-words';
 
@@ -25,11 +26,17 @@ export function DuplicateNotice({ duplicates, invoice, onOpen }: Props) {
 
   return (
     <>
-      <Notice
-        tone="waiting"
-        text={`${t('possibleDuplicate')}. ${words.likeness(newest)}`}
-        action={<Button small variant="outline" label={t('compare')} onPress={() => setComparing(true)} />}
-      />
+      <Touchable onPress={() => setComparing(true)}>
+        <Notice
+          tone="waiting"
+          text={words.likeness(newest)}
+          action={
+            <Text variant="label" className="-mt-1.5 text-waiting underline">
+              {t('compare')}
+            </Text>
+          }
+        />
+      </Touchable>
       {comparing && (
         <Dialog icon="copy" tone="waiting" title={t('possibleDuplicate')} onClose={close}>
           {invoice && (

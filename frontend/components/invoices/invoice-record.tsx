@@ -31,7 +31,7 @@ export function PreviousInvoices({ invoice, onOpen }: { invoice: InvoiceDetail; 
           plain
           key={earlier.id}
           title={formatBilled(earlier)}
-          detail={`${words.name(earlier)} · ${words.due(earlier)}`}
+          detail={`${words.name(earlier)}\n${words.due(earlier)}`}
           trailing={<StatusBadge invoice={earlier} />}
           onPress={() => onOpen(earlier.id)}
         />

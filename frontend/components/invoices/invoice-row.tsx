@@ -27,7 +27,7 @@ export function InvoiceRow({ invoice, selected, onPress }: Props) {
   const content = (
     <>
       <View className={LINE}>
-        <Text variant="strong" className="shrink grow basis-32">
+        <Text variant="strong" className="min-w-0 shrink grow basis-32">
           {invoice.supplier}
         </Text>
         <Text variant="strong">{formatBilled(invoice)}</Text>
