@@ -66,7 +66,8 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     const folder = database.embedded?.folder;
     await folder?.markMigrated();
     if (folder) offerSnapshots(folder.lock, database.db, config.dataDir);
-    const runtime = { config, db: database.db, files, mailer: createMailer(config), clock };
+    const { db, reader } = database;
+    const runtime = { config, db, reader, files, mailer: createMailer(config), clock };
     const app = await buildApp(runtime, routesFor(demo), webFolder);
     await listen(app, config);
     const upkeep = [...(database.embedded ? [maintainEmbedded] : []), ...(folder ? [nightlyBackup] : [])];

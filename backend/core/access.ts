@@ -3,6 +3,7 @@ import { allows, type Permission, type Role } from '@resident/contract/roles';
 import type { Property, User } from '@resident/contract/schemas';
 import { sql, type RawBuilder } from 'kysely';
 import type { Context, MemberCall, UserCall } from './context';
+import { withNext } from './database/own-connections';
 import { Refusal } from './errors';
 import { lockOn, type LockMode } from './locks';
 import { digest } from './secrets';
@@ -43,18 +44,23 @@ export async function identify(
 ): Promise<{ user: User; standing: Standing | null }> {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
   if (!token) throw new Refusal('unauthenticated');
-  const { rows } = await sql<User & { standing: Standing | null }>`
-    select u.id, u.email, u.display_name, u.phone, u.locale, u.notifications,
-      ${target ? standingOf(sql.raw('u.id'), target) : sql.raw('null')} as standing
+  // As one column, since the driver pays for each.
+  const { rows } = await sql<{ caller: { user: User; standing: Standing | null } }>`
+    select json_build_object(
+      'user', json_build_object('id', u.id, 'email', u.email, 'display_name', u.display_name, 'phone', u.phone,
+        'locale', u.locale, 'notifications', u.notifications),
+      'standing', ${target ? standingOf(sql.raw('u.id'), target) : sql.raw('null')}) as caller
     from session_tokens s join users u on u.id = s.user_id
     where s.hash = ${digest(token)} and s.expires_at > ${now}`.execute(db);
   if (!rows[0]) throw new Refusal('unauthenticated');
-  const { standing, ...user } = rows[0];
-  return { user, standing };
+  return rows[0].caller;
 }
 
 /** An outsider learns nothing: another property's id answers like an unknown one. */
-export function authorize(call: UserCall, standing: Standing | null, permission: Permission): MemberCall {
+export function rightsOf(
+  standing: Standing | null,
+  permission: Permission,
+): Omit<MemberCall, keyof UserCall> {
   if (!standing?.memberships) throw new Refusal('not_found');
   const active = standing.memberships.filter((membership) => membership.active);
   if (active.length === 0) throw new Refusal('membership_removed', { property_id: standing.property.id });
@@ -64,8 +70,12 @@ export function authorize(call: UserCall, standing: Standing | null, permission:
   const unitIds = [...new Set(active.flatMap((membership) => membership.unit_id ?? []))];
   const can = (wanted: Permission): boolean => allows(property.type, roles, wanted);
   if (!can(permission)) throw new Refusal('forbidden');
-  return { ...call, property, roles, unitIds, can };
+  return { property, roles, unitIds, can };
 }
+
+// V8 is many times slower at a spread that is followed by more fields.
+export const authorize = (call: UserCall, standing: Standing | null, permission: Permission): MemberCall =>
+  Object.assign({}, call, rightsOf(standing, permission));
 
 /**
  * Admits the caller to a property. Writes pass a lock: shared for most, exclusive for those that change
@@ -78,7 +88,7 @@ export async function enter(
   lock?: LockMode,
 ): Promise<MemberCall> {
   // A statement of its own: the next one must see what the lock's last holder committed.
-  if (lock) await sql`select ${lockOn(target, lock)}`.execute(call.db);
+  if (lock) await sql`select ${lockOn(target, lock)} ${withNext}`.execute(call.db);
   const { rows } = await sql<{ standing: Standing | null }>`
     select ${standingOf(sql.val(call.user.id), target)} as standing`.execute(call.db);
   return authorize(call, rows[0]?.standing ?? null, permission);

@@ -10,6 +10,8 @@ import type { Mailer } from './mail/mailer';
 export interface Runtime {
   config: Config;
   db: Db;
+  /** In place of `db` for reads. */
+  reader: Db;
   files: FileStore;
   mailer: Mailer;
   /** The one clock that rules read. Tests set it. */
@@ -17,7 +19,7 @@ export interface Runtime {
 }
 
 /** What a service works with. In a write, `db` is the request's transaction. */
-export interface Context extends Omit<Runtime, 'clock'> {
+export interface Context extends Omit<Runtime, 'clock' | 'reader'> {
   now: Date;
 }
 
@@ -39,7 +41,9 @@ export interface MemberCall extends UserCall {
   can(permission: Permission): boolean;
 }
 
-export const contextOf = ({ clock, ...rest }: Runtime): Context => ({ ...rest, now: clock() });
+export function contextOf(runtime: Runtime, db = runtime.db): Context {
+  return { config: runtime.config, db, files: runtime.files, mailer: runtime.mailer, now: runtime.clock() };
+}
 
 /** Runs `work` in a transaction. For jobs and public routes; other writes are in one already. */
 export const inTransaction = <C extends Context, Result>(context: C, work: (context: C) => Promise<Result>) =>

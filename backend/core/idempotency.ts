@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@resident/contract/time';
 import type { Job, UserCall } from './context';
+import { withNext } from './database/own-connections';
 import { invalid, Refusal } from './errors';
 import { digest } from './secrets';
 
@@ -41,6 +42,7 @@ export async function once(
       .set({ answer })
       .where('user_id', '=', user.id)
       .where('key', '=', key)
+      .modifyEnd(withNext)
       .execute();
   }
   return answer;

@@ -1,17 +1,21 @@
 import path from 'node:path';
 import { setImmediate as yieldToLoop } from 'node:timers/promises';
-import { CompiledQuery, Kysely, PostgresDialect, sql, type PostgresPool } from 'kysely';
+import { Kysely, PostgresDialect, sql, type PostgresPool } from 'kysely';
 import type { Storage } from '../config';
 import { requireRoom, RESERVE } from '../disk';
 import { OperatorError } from '../errors';
 import type { Tables } from '../tables';
 import type { Embedded } from './embedded';
+import { ownConnections } from './own-connections';
 import { createPool } from './pool';
+import { sharedConnections } from './shared-connections';
 
 export type Db = Kysely<Tables>;
 
 export interface Database {
   db: Db;
+  /** The same database, quicker for many reads at once. It keeps no session from one statement to the next. */
+  reader: Db;
   /** Present unless the database is a PostgreSQL server. */
   embedded?: Embedded;
   close(): Promise<void>;
@@ -19,20 +23,17 @@ export interface Database {
 
 const OLDEST_POSTGRES = 15;
 
-const kyselyOn = (pool: PostgresPool): Db =>
-  new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool,
-      onCreateConnection: async (connection) => {
-        await connection.executeQuery(CompiledQuery.raw("set time zone 'UTC'"));
-      },
-    }),
-  });
+const kyselyOn = (pool: PostgresPool): Db => new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
 export async function openPostgres(url: string): Promise<Database> {
-  const db = kyselyOn(
-    createPool({ connectionString: url, max: 10, connectionTimeoutMillis: 10_000, keepAlive: true }),
-  );
+  const pool = createPool({
+    connectionString: url,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    pipeline: true,
+  });
+  const db = kyselyOn(ownConnections(pool));
   try {
     const { rows } = await sql<{ major: number; encoding: string }>`
       select current_setting('server_version_num')::int / 10000 as major,
@@ -46,7 +47,7 @@ export async function openPostgres(url: string): Promise<Database> {
       `Cannot use the database at DATABASE_URL: ${(error as Error).message || 'no answer'}.`,
     );
   }
-  return { db, close: () => db.destroy() };
+  return { db, reader: kyselyOn(sharedConnections(pool)), close: () => db.destroy() };
 }
 
 /** One connection, so using the outer handle inside a transaction waits forever. */
@@ -62,11 +63,11 @@ export async function openEmbeddedDatabase(folder?: string): Promise<Database> {
     // The engine does not survive running out of room for its log, so it is never let get that far.
     if (folder && /^(begin|vacuum)/.test(text)) requireRoom(folder, RESERVE.database);
   };
-  const db = kyselyOn(
-    createPool({ ...createPgConfig(embedded.engine), max: 1, idleTimeoutMillis: 0 }, beforeQuery),
-  );
+  const pool = createPool({ ...createPgConfig(embedded.engine), max: 1, idleTimeoutMillis: 0 });
+  const db = kyselyOn(ownConnections(pool, beforeQuery));
   return {
     db,
+    reader: db,
     embedded,
     async close() {
       await db.destroy();

@@ -1,4 +1,3 @@
-import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
 const { INT8, NUMERIC, DATE, TIME, TIMESTAMPTZ } = pg.types.builtins;
@@ -25,36 +24,27 @@ function nameOf(text: string, parameters: number): string | undefined {
   return statementNames.get(text);
 }
 
-/** `beforeQuery` is for the embedded engine, which needs more looking after than a server does. */
-export function createPool(
-  config: pg.PoolConfig,
-  beforeQuery?: (text: string) => Promise<void>,
-): PostgresPool {
-  const pool = new pg.Pool({ ...config, types });
+/** Given as text and named afterwards, since the driver makes a slow copy of any query given as an object. */
+export const runOn = (client: pg.ClientBase, text: string, values: unknown[]): Promise<pg.QueryResult> =>
+  new Promise((resolve, reject) => {
+    const query = new pg.Query(text, values, (error, result) => (error ? reject(error) : resolve(result)));
+    client.query(Object.assign(query, { name: nameOf(text, values.length) }));
+  });
+
+export function createPool(config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ ...config, types, onConnect: (client) => client.query("set time zone 'UTC'") });
   // A dropped connection fails the query that uses it; unheard, these events would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
+  return pool;
+}
 
-  const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
-  const wrap = (client: pg.PoolClient) =>
-    ({
-      async query(text: string, values: unknown[]) {
-        await beforeQuery?.(text);
-        const result = await client.query({ name: nameOf(text, values.length), text, values });
-        // PostgreSQL answers the commit of a failed transaction with a rollback, and no error.
-        if (text === 'commit' && result.command === 'ROLLBACK') throw new Error('The commit was rolled back');
-        return result;
-      },
-      release: (destroy?: boolean) => client.release(destroy),
-    }) as unknown as PostgresPoolClient;
-
-  return {
-    async connect() {
-      const client = await pool.connect();
-      const wrapper = wrappers.get(client) ?? wrap(client);
-      wrappers.set(client, wrapper);
-      return wrapper;
-    },
-    end: () => pool.end(),
-  };
+/** What `send` gives to the connection leaves in one system call. */
+export function inOneWrite<Result>(client: pg.Client, send: () => Result): Result {
+  client.connection.stream.cork();
+  try {
+    return send();
+  } finally {
+    client.connection.stream.uncork();
+  }
 }

@@ -2,7 +2,7 @@
 import { check } from '@resident/contract/schemas';
 import type { FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import type { z } from 'zod';
-import { authorize, enter, identify, propertyOf, type Standing, type Target } from '../access';
+import { authorize, enter, identify, propertyOf, rightsOf, type Standing, type Target } from '../access';
 import { contextOf, inTransaction, type Call, type Runtime, type UserCall } from '../context';
 import { Refusal } from '../errors';
 import { once } from '../idempotency';
@@ -30,12 +30,12 @@ function checked(schema: z.ZodType | undefined, value: unknown): unknown {
   return result.data;
 }
 
-const callOf = (runtime: Runtime, request: FastifyRequest): Call => ({
-  ...contextOf(runtime),
-  locale: localeOf(request),
-  ip: request.ip,
-  device: request.headers['user-agent']?.slice(0, 300) ?? '',
-});
+const callOf = (runtime: Runtime, request: FastifyRequest): Call =>
+  Object.assign(contextOf(runtime, request.method === 'GET' ? runtime.reader : runtime.db), {
+    locale: localeOf(request),
+    ip: request.ip,
+    device: request.headers['user-agent']?.slice(0, 300) ?? '',
+  });
 
 type SignedInRoute = Exclude<Route, { access: 'public' }>;
 
@@ -82,12 +82,16 @@ export function serveRoute(runtime: Runtime, limiter: RateLimiter, route: Route)
     if (route.access === 'public') return limiter.count(request.ip, USERS_PER_ADDRESS);
     const byPath = route.access === 'member' && typeof route.in === 'string' ? route.in : undefined;
     const target = byPath && propertyOf(byPath, idOf(request));
-    const { user, standing } = await identify(contextOf(runtime), request.headers.authorization, target);
+    const { user, standing } = await identify(
+      contextOf(runtime, runtime.reader),
+      request.headers.authorization,
+      target,
+    );
     request.user = user;
     limiter.count(user.id);
     standings.set(request, standing);
     if (byPath && route.access === 'member') {
-      authorize({ ...callOf(runtime, request), user }, standing, route.can);
+      rightsOf(standing, route.can);
     }
   }
 
@@ -101,7 +105,7 @@ export function serveRoute(runtime: Runtime, limiter: RateLimiter, route: Route)
     else
       answer = await runSignedIn(
         route,
-        { ...call, user: request.user },
+        Object.assign(call, { user: request.user }),
         standings.get(request) ?? null,
         input,
       );

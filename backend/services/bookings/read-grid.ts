@@ -7,7 +7,7 @@ import type { MemberCall } from '../../core/context';
 import { notFound } from '../../core/errors';
 import { RawJson } from '../../core/http/route';
 import { activeDuring, heldBy, holderName, unitLabel } from './conditions';
-import { windowOf, type WindowSlot } from './slot-window';
+import { FREE, windowOf, type WindowSlot } from './slot-window';
 
 /** Start and end in seconds. Details come only with the bookings of the caller's units, or for staff. */
 type Booked = [start: number, end: number, details: Details | null];
@@ -63,9 +63,9 @@ function tailWriter({ active, booked, closures }: State, now: number): (slot: Wi
     while (booking && booking[1] * SECOND <= slot.start) booking = booked[++next];
     if (booking && booking[0] * SECOND < slot.end) return bookedTail(slot, booking);
     if (slot.start <= now) return '"past"}';
-    const closure = closed.find((period) => overlaps(period, slot));
+    const closure = closed.length > 0 && closed.find((period) => overlaps(period, slot));
     if (closure) return `"closed","closure_id":"${closure.id}"}`;
-    return active ? '"free"}' : '"closed"}';
+    return active ? FREE : '"closed"}';
   };
 }
 
@@ -76,11 +76,17 @@ export async function readGrid(call: MemberCall, id: string, from = ''): Promise
   const tailOf = tailWriter(state, now);
 
   let days = '';
-  for (const { date, slots } of windowOf(state, today)) {
+  for (const { date, slots, json } of windowOf(state, today)) {
     if (date < from || (date < today && !slots.some((slot) => slot.start > now))) continue;
-    let list = '';
-    for (const slot of slots) list += (list && ',') + slot.head + tailOf(slot);
-    days += `${days && ','}{"date":"${date}","slots":[${list}]}`;
+    if (days) days += ',';
+    let copied = 0;
+    for (const slot of slots) {
+      const tail = tailOf(slot);
+      if (tail === FREE) continue;
+      days += json.slice(copied, slot.at) + tail;
+      copied = slot.at + FREE.length;
+    }
+    days += json.slice(copied);
   }
 
   const quota = call.unitIds.map((unit_id) => ({

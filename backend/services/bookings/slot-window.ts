@@ -3,14 +3,19 @@ import { slotsOn, WINDOW_DAYS, type Hours, type Period } from '@resident/contrac
 import { addDays } from '@resident/contract/time';
 
 export interface WindowSlot extends Period {
-  /** The slot's JSON, up to the value of `state`. */
-  head: string;
+  /** Where the slot's `FREE` stands in its day's JSON. */
+  at: number;
 }
 
 export interface WindowDay {
   date: string;
   slots: WindowSlot[];
+  /** The day with every slot free. */
+  json: string;
 }
+
+/** How the JSON of a free slot ends. */
+export const FREE = '"free"}';
 
 /** About 30 MB, or some 700 different laundries. */
 const MOST_SLOTS_KEPT = 150_000;
@@ -18,11 +23,18 @@ const windows = new Map<string, WindowDay[]>();
 let slotsKept = 0;
 
 function dayOf(hours: Hours, date: string): WindowDay {
-  const slots = slotsOn(hours, date).map(({ start, end }) => {
-    const json = JSON.stringify({ starts_at: new Date(start), ends_at: new Date(end), state: 0 });
-    return { start, end, head: json.slice(0, -'0}'.length) };
+  const periods = slotsOn(hours, date);
+  const json = JSON.stringify({
+    date,
+    slots: periods.map(({ start, end }) => ({
+      starts_at: new Date(start),
+      ends_at: new Date(end),
+      state: 'free',
+    })),
   });
-  return { date, slots };
+  let at = 0;
+  const slots = periods.map(({ start, end }) => ({ start, end, at: (at = json.indexOf(FREE, at + 1)) }));
+  return { date, slots, json };
 }
 
 /** Yesterday, whose night may not be over, and then the days of the window. */

@@ -12,6 +12,8 @@ import { readTrails } from './trail';
 
 const BATCH = 250;
 
+type Trail = Awaited<ReturnType<typeof readTrails>>;
+
 const WORDS = {
   da: {
     file: 'Fakturaer',
@@ -61,12 +63,10 @@ async function* linesOf(call: MemberCall, year: number): AsyncGenerator<string> 
   let after: Place | undefined = { due_date: `${year}-01-01`, entry_order: 0 };
   while (after) {
     const invoices = await batchOf(call, year, after);
-    const trails = await readTrails(
-      call,
-      invoices.map(({ id }) => id),
-    );
+    const trails = new Map(invoices.map(({ id }): [string, Trail] => [id, []]));
+    for (const entry of await readTrails(call, [...trails.keys()])) trails.get(entry.invoice_id)?.push(entry);
     const rows = invoices.map((invoice) => {
-      const trail = trails.filter((entry) => entry.invoice_id === invoice.id);
+      const trail = trails.get(invoice.id) ?? [];
       const who = (wanted: TrailStep) =>
         trail
           .filter(({ step }) => step === wanted)
