@@ -9,6 +9,7 @@ export const en = {
   progress: '{{signed}} of {{all}}',
   signBy: 'Sign by {{day}}',
   deadline: 'Deadline {{day}}',
+  ended: 'Ended {{day}}',
   from: 'From {{name}}',
   you: 'You, {{name}}',
 
@@ -75,6 +76,7 @@ export const en = {
   sendAgain: 'Send again',
   sendNewVersion: 'Send the new version',
   receipt: 'Get the receipt',
+  original: 'Get the document',
 
   send: 'Send for signing',
   sent: 'Sent for signing',
@@ -117,8 +119,9 @@ export const da: typeof en = {
   status: { completed: 'Underskrevet', declined: 'Afvist', expired: 'Udløbet', withdrawn: 'Trukket tilbage' },
   replaced: 'Udskiftet',
   progress: '{{signed}} af {{all}}',
-  signBy: 'Underskriv senest {{day}}',
+  signBy: 'Svar senest {{day}}',
   deadline: 'Frist {{day}}',
+  ended: 'Afsluttet {{day}}',
   from: 'Fra {{name}}',
   you: 'Dig, {{name}}',
 
@@ -187,6 +190,7 @@ export const da: typeof en = {
   sendAgain: 'Send igen',
   sendNewVersion: 'Send den nye udgave',
   receipt: 'Hent kvittering',
+  original: 'Hent dokumentet',
 
   send: 'Send til underskrift',
   sent: 'Sendt til underskrift',

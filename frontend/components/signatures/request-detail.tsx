@@ -24,7 +24,7 @@ import { useSigning } from './use-signing';
 /** In a lower window, or with larger text, a pinned form would leave no room to read. */
 const PINNED_FROM = 700;
 /** What the title bar, the pinned form and the signers' row take. */
-const AROUND_DOCUMENT = 410;
+const AROUND_DOCUMENT = 444;
 
 interface Props {
   request: SignatureRequestDetail;
@@ -95,7 +95,12 @@ export function RequestDetail({ request, titled, refetch }: Props) {
             className={ACTION}
           />
           {file.source.data && !file.differs && (
-            <ShareButton variant="outline" file={file.source.data.file} className={ACTION} />
+            <ShareButton
+              variant="outline"
+              file={file.source.data.file}
+              label={t('original')}
+              className={ACTION}
+            />
           )}
         </Actions>
       </Body>

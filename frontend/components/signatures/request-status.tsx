@@ -1,4 +1,3 @@
-import { capitalise } from '@resident/contract/format';
 import type { SignatureRequest, SignatureRequestStatus } from '@resident/contract/schemas';
 import { dateOf } from '@resident/contract/time';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +28,6 @@ export function useRequestDate(): (request: SignatureRequest) => string {
   const words = useWords();
   return ({ closed_at, expires_at, can_sign }) =>
     closed_at
-      ? capitalise(words.day(dateOf(closed_at)))
+      ? t('ended', { day: words.day(dateOf(closed_at)) })
       : t(can_sign ? 'signBy' : 'deadline', { day: words.day(dateOf(expires_at)) });
 }

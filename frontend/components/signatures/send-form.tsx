@@ -49,10 +49,10 @@ export function SendForm({ document, people, earlier, header, onSent }: Props) {
       <Body>
         {header}
         {earlier?.status === 'open' && <Notice text={t('replacesOpen')} />}
+        <SignersField form={form} people={people} unitLabel={document.unit_label} />
         <Card>
           <DateField form={form} name="last_day" label={t('lastDay')} min={today} />
         </Card>
-        <SignersField form={form} people={people} unitLabel={document.unit_label} />
       </Body>
       <SubmitBar form={form} icon="send" label={t('send')} />
     </>
