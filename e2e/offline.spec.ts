@@ -68,6 +68,8 @@ test('Acceptance check 11: Offline', async ({ server, open }) => {
   await expect(text(page, BANNER)).toBeVisible();
   await button(page, /Husorden/).click();
   await expect(text(page, 'Ro efter 22 1')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'Ro efter 22 1')).toBeVisible();
 
   await button(page, 'Back').click();
   await tab(page, 'Bookings').click();

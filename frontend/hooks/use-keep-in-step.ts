@@ -1,5 +1,5 @@
 import type { Me } from '@resident/contract/schemas';
-import type { QueryClient } from '@tanstack/react-query';
+import type { Query, QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { onFailure } from '@/api/client';
 import { ME_KEY } from '@/api/me';
@@ -7,17 +7,20 @@ import { forgetFiles } from '@/lib/files/saved-files';
 import { useConnection } from '@/store/connection';
 import { useSession } from '@/store/session';
 
+/** A file's key names its property second, so that a write does not fetch every open file again. */
+const ownerOf = ({ queryKey }: Query): unknown => queryKey[queryKey[0] === 'file' ? 1 : 0];
+
 function dropPropertiesLeft(queries: QueryClient, { user, memberships }: Me): void {
   const kept = new Set<unknown>([...ME_KEY, ...memberships.map((held) => held.property_id)]);
   const left = new Set(
     queries
       .getQueryCache()
       .getAll()
-      .map(({ queryKey }) => queryKey[0])
+      .map(ownerOf)
       .filter((id) => !kept.has(id)),
   );
   for (const propertyId of left) {
-    queries.removeQueries({ queryKey: [propertyId] });
+    queries.removeQueries({ predicate: (query) => ownerOf(query) === propertyId });
     forgetFiles(user.id, String(propertyId)).catch(() => undefined);
   }
 }
