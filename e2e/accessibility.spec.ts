@@ -65,10 +65,12 @@ const WALKS = [
   [
     'jonas',
     'invoices',
+    /^History/,
     /^Export$/,
     CLOSE,
     /^Who approves$/,
     BACK,
+    /^For me/,
     /Hansen VVS/,
     /^Compare$/,
     CLOSE,
@@ -106,7 +108,7 @@ const WALKS = [
   ['anne', 'members', /^Invite$/, /^Unit: /, CLOSE, BACK, /Grethe/, /^Remove from/],
   ['anne', 'units', /^1A$/, CLOSE, /^Add units$/],
   ['anne', 'settings', /^Create another/],
-  ['bent', 'contact', /Lyset i cykelkælderen/, /^Close request$/, CLOSE, BACK, /^Write/],
+  ['bent', 'contact', /Vandhanen i køkkenet/, /^Close request$/, CLOSE, BACK, /^Write/],
 ];
 
 const WIDE_WALKS = [

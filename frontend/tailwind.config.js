@@ -14,6 +14,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours placeholders with this.
+      gray: { 400: 'var(--soft)' },
       ...Object.fromEntries(Object.keys(tokens.light).map((name) => [name, `var(--${name})`])),
     },
     // Text follows the reader's text size; the space around it does not, or large text would have no room.

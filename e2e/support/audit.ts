@@ -12,10 +12,17 @@ function clippedTexts() {
     const node = walker.currentNode;
     // Icons are glyphs from a private range, and a PDF's own words lie where the PDF puts them.
     if (!/[\p{L}\d]/u.test(node.data) || node.parentElement.closest('[role=document], noscript')) continue;
-    const range = document.createRange();
-    range.selectNode(node);
-    const { left, right, bottom, width } = range.getBoundingClientRect();
-    if (width === 0) continue;
+    // Word by word, since a space at the end of a line may hang over the edge.
+    const words = [...node.data.matchAll(/\S+/g)].map(({ index, 0: word }) => {
+      const range = document.createRange();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return range.getBoundingClientRect();
+    });
+    if (words[0].width === 0) continue;
+    const left = Math.min(...words.map((word) => word.left));
+    const right = Math.max(...words.map((word) => word.right));
+    const { bottom } = words.at(-1);
     let scrolls = false;
     for (let box = node.parentElement; box; box = box.parentElement) {
       const style = getComputedStyle(box);

@@ -19,7 +19,7 @@ export function Input({ invalid, className, ...props }: InputProps) {
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={cn(
         INPUT,
-        'font-sans text-base text-ink placeholder:text-soft',
+        'font-sans text-base text-ink',
         props.multiline && 'min-h-28',
         invalid && 'border-bad',
         className,
