@@ -1,7 +1,7 @@
 import { rolesOf, type Role } from '@resident/contract/roles';
 import type { MemberCall } from '../../core/context';
 import { invalid, Refusal } from '../../core/errors';
-import { unitHasDocuments } from '../documents/unit-documents';
+import { sealUnitDocuments, unitHasDocuments } from '../documents/unit-documents';
 import { peopleIn } from '../people';
 import { requireUnit } from '../properties/units';
 import { changeMemberships } from './change-memberships';
@@ -18,7 +18,11 @@ export async function makeRoom(
   takesOver?: boolean,
 ): Promise<void> {
   await requireUnit(call, unitId);
-  if (takesOver) return changeMemberships(call, { unit_id: unitId }, { status: 'removed' });
+  if (takesOver) {
+    await changeMemberships(call, { unit_id: unitId }, { status: 'removed' });
+    // Also when the last household never signed in, and so had no active member to lose.
+    return sealUnitDocuments(call, unitId);
+  }
   if (takesOver === false) return;
 
   const household = await peopleIn(call, call.property.id, { unit_id: unitId });

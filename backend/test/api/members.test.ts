@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { outcome } from '../support/client';
+import { addDocument } from '../support/documents';
 import { useServer } from '../support/use-server';
 
 const server = useServer();
@@ -101,6 +102,19 @@ describe('members', () => {
     await house.administrator.ok.post(`${house.path}/members`, invitation);
     expect(outcome(await leaver.get(house.path))).toBe('403 membership_removed');
     expect(outcome(await neighbour.get(house.path))).toBe('200');
+  });
+
+  test('taking over from a household that never signed in keeps its papers from the newcomer', async () => {
+    const house = await server.building();
+    const unit_id = await house.unit('1A');
+    const invite = (values) =>
+      house.administrator.ok.post(`${house.path}/members`, { role: 'resident', unit_id, ...values });
+    await invite({ email: 'never-came@example.dk' });
+    const { file_path } = await addDocument(house, { unit_id });
+    const buyer = await server.signIn();
+    await invite({ email: buyer.email, takes_over: true });
+    await buyer.ok.post('/invitations/claim');
+    expect(outcome(await buyer.get(`/files/${file_path}`))).toBe('404 not_found');
   });
 
   test('the last administrator stays', async () => {
