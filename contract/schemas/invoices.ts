@@ -32,7 +32,10 @@ export const newInvoiceDecision = z
   .refine((input) => input.decision === 'approve' || input.reason, reasonRequired);
 export type NewInvoiceDecision = z.infer<typeof newInvoiceDecision>;
 
-export const invoiceWithdrawal = z.object({ reason }).refine((input) => input.reason, reasonRequired);
+/** A program may leave the reason out. The app always sends one, which cannot be blank. */
+export const invoiceWithdrawal = z
+  .object({ reason: reason.optional() })
+  .refine((input) => input.reason !== '', reasonRequired);
 export type InvoiceWithdrawal = z.infer<typeof invoiceWithdrawal>;
 
 export const invoiceSearch = z.object({ q: line(MAX_SUPPLIER, 0).optional() });

@@ -5,7 +5,7 @@ import { announceOutcome } from './notices';
 import { readInvoice } from './read-invoice';
 import { addToTrail } from './trail';
 
-export async function withdrawInvoice(call: MemberCall, id: string, reason: string): Promise<InvoiceDetail> {
+export async function withdrawInvoice(call: MemberCall, id: string, reason?: string): Promise<InvoiceDetail> {
   await call.db
     .updateTable('invoices')
     .set({ status: 'withdrawn', closed_at: call.now })
