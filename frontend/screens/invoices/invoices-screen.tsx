@@ -1,7 +1,8 @@
 import { formatAmount } from '@resident/contract/money';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInvoice, useInvoices, type InvoiceView } from '@/api/invoices';
+import { preparePdfPages } from '@/components/files/viewer/pdf-pages';
 import { ExportDialog } from '@/components/invoices/export-dialog';
 import { InvoiceList } from '@/components/invoices/invoice-list';
 import { InvoicePane } from '@/components/invoices/invoice-pane';
@@ -18,6 +19,7 @@ export function InvoicesScreen() {
   const { t } = useTranslation(['invoices', 'common']);
   const { can } = useProperty();
   const go = useGo();
+  useEffect(() => preparePdfPages(), []);
   const roomy = useRoomForDetail();
   const { id, alone, select, clear } = useSelection();
   const views: InvoiceView[] = can('decide_invoices')

@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSignatureRequest } from '@/api/signatures';
+import { preparePdfPages } from '@/components/files/viewer/pdf-pages';
 import { RequestDetail } from '@/components/signatures/request-detail';
 import { RequestList } from '@/components/signatures/request-list';
 import { RequestBadge, useRequestDate } from '@/components/signatures/request-status';
@@ -17,6 +19,7 @@ export function SignScreen() {
   const { id, alone, select } = useSelection();
   const beside = useRoomForDetail();
   const go = useGo();
+  useEffect(() => preparePdfPages(), []);
   const dateLine = useRequestDate();
   const query = useSignatureRequest(id);
   const request = query.data;
