@@ -9,11 +9,15 @@ export const oneLine = (text: string): string => text.replace(/[\s\u0000-\u001f\
 /** Equal for texts that differ only in letter case and spacing. */
 export const matchKey = (text: string): string => text.normalize('NFC').replace(/\s+/g, '').toLowerCase();
 
-/** The labels in a pasted list, one a line, each once. */
+const COLUMN_HEADING =
+  /^(bolig(er)?|lejlighed(er)?|enhed(er)?|adresser?|units?|flats?|apartments?|address|labels?)( ?(nr|no|nummer|number)\.?)?:?$/i;
+
+/** The labels in a pasted list, one a line, each once, less a spreadsheet's column heading. */
 export function readLabels(text: string): string[] {
   const labels = new Map<string, string>();
   for (const line of text.split(/[\r\n]+/)) {
     const label = oneLine(line);
+    if (labels.size === 0 && COLUMN_HEADING.test(label)) continue;
     if (label && !labels.has(matchKey(label))) labels.set(matchKey(label), label);
   }
   return [...labels.values()];

@@ -70,7 +70,7 @@ describe('dates and times', () => {
 });
 
 test('pasted unit labels lose blanks and repeats, and keep their commas', () => {
-  expect(readLabels('\ufeff1A\r\n\r\n  2B \n1a\nSøgade 4,  st. tv\n\t\n')).toEqual([
+  expect(readLabels('\ufeffLejlighed nr.\n1A\r\n\r\n  2B \n1a\nSøgade 4,  st. tv\n\t\n')).toEqual([
     '1A',
     '2B',
     'Søgade 4, st. tv',
