@@ -41,6 +41,7 @@ create table memberships (
   status text not null check (status in ('invited', 'active', 'removed')),
   invited_email text not null,
   invited_at timestamptz not null,
+  invited_by uuid references users,
   check (status <> 'active' or user_id is not null)
 );
 create unique index membership_once on memberships (property_id, invited_email, role, unit_id)

@@ -31,6 +31,7 @@ export interface PeopleTables {
     status: 'invited' | 'active' | 'removed';
     invited_email: string;
     invited_at: Instant;
+    invited_by: string | null;
   };
   governance_changes: {
     id: Generated<number>;

@@ -11,21 +11,27 @@ export async function claimInvitations(call: UserCall): Promise<Me> {
     .set({ status: 'active', user_id: user.id })
     .where('invited_email', '=', user.email)
     .where('status', '=', 'invited')
-    .returning('id')
+    .returning(['id', 'invited_by'])
     .execute();
   const me = await readMe(call);
 
   const seats = me.memberships.filter(({ role }) => role === 'board');
   for (const propertyId of new Set(seats.map((seat) => seat.property_id))) {
-    const isNew = seats.every(
-      (seat) => seat.property_id !== propertyId || claimed.some(({ id }) => id === seat.id),
+    const invitations = seats
+      .filter((seat) => seat.property_id === propertyId)
+      .map((seat) => claimed.find(({ id }) => id === seat.id));
+    if (invitations.includes(undefined)) continue;
+    // The auditor asks who put someone on the board, which is the one who invited them.
+    const inviter = await db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', invitations[0]?.invited_by ?? user.id)
+      .executeTakeFirstOrThrow();
+    await recordChange(
+      call,
+      { property_id: propertyId, kind: 'board_joined', person_name: recordName(user) },
+      recordName(inviter) || undefined,
     );
-    if (isNew)
-      await recordChange(call, {
-        property_id: propertyId,
-        kind: 'board_joined',
-        person_name: recordName(user),
-      });
   }
   return me;
 }

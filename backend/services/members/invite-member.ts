@@ -62,6 +62,7 @@ export async function inviteMember(
       status: 'invited',
       invited_email: email,
       invited_at: now,
+      invited_by: call.user.id,
     })
     .returning('id')
     .executeTakeFirstOrThrow()

@@ -139,7 +139,7 @@ describe('members', () => {
       .selectAll()
       .where('property_id', '=', house.id);
     expect(await changes.orderBy('id').execute()).toMatchObject([
-      { kind: 'board_joined', person_name: 'Mette Holm' },
+      { kind: 'board_joined', person_name: 'Mette Holm', actor_name: 'Anne Kjær' },
       { kind: 'approvals_required', old_value: 2, new_value: 3, actor_name: 'Anne Kjær' },
       { kind: 'board_left', person_name: 'Mette Holm', actor_name: 'Anne Kjær' },
     ]);
