@@ -72,7 +72,7 @@ const WALKS = [
     BACK,
     /^For me/,
     /Hansen VVS/,
-    /^Compare$/,
+    /Compare$/,
     CLOSE,
     /^Approve$/,
     CLOSE,
@@ -108,7 +108,8 @@ const WALKS = [
   ['anne', 'members', /^Invite$/, /^Unit: /, CLOSE, BACK, /Grethe/, /^Remove from/],
   ['anne', 'units', /^1A$/, CLOSE, /^Add units$/],
   ['anne', 'settings', /^Create another/],
-  ['bent', 'contact', /Vandhanen i køkkenet/, /^Close request$/, CLOSE, BACK, /^Write/],
+  ['bent', 'contact', /Vandhanen i køkkenet/, /^Close request$/],
+  ['jonas', 'contact/write/caretaker'],
 ];
 
 const WIDE_WALKS = [

@@ -53,7 +53,7 @@ const speak = (page, locale) =>
   }, locale);
 
 async function axeFindings(page, label, rules?) {
-  const axe = new AxeBuilder({ page }).setLegacyMode();
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
   return violations.map(
     ({ id, nodes }) => `${label}: ${id} ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`,
