@@ -1,7 +1,7 @@
 import './global.css';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, useEffect, useState } from 'react';
+import { lazy, startTransition, Suspense, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createQueryClient } from '@/api/cache';
@@ -26,7 +26,8 @@ function SignedOut() {
 export function App() {
   const [launched, setLaunched] = useState(false);
   const signInId = useSession((session) => session.signInId);
-  useEffect(() => void launch().then(() => setLaunched(true)), []);
+  // As a transition, since React would hold a fallback for 300 ms even when the code is saved on the device.
+  useEffect(() => void launch().then(() => startTransition(() => setLaunched(true))), []);
 
   return (
     <GestureRoot style={{ flex: 1 }}>
@@ -36,6 +37,7 @@ export function App() {
           <View className="flex-1 justify-center bg-page">
             <CrashBoundary>
               <Suspense fallback={<Spinner />}>
+                {!launched && signInId && <Spinner />}
                 {launched && (signInId ? <SignedIn key={signInId} signInId={signInId} /> : <SignedOut />)}
               </Suspense>
             </CrashBoundary>

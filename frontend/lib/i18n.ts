@@ -1,7 +1,8 @@
 import { pickLocale, type Locale } from '@resident/contract/locale';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
+import { initReactI18next } from 'react-i18next';
 import { textsIn, type Texts } from '@/locales';
 
 declare module 'i18next' {
@@ -27,4 +28,10 @@ void i18n.use(initReactI18next).init({
 
 export const currentLocale = (): Locale => i18n.language as Locale;
 
-export const useLocale = (): Locale => useTranslation().i18n.language as Locale;
+function onLanguageChange(notify: () => void): () => void {
+  i18n.on('languageChanged', notify);
+  return () => i18n.off('languageChanged', notify);
+}
+
+/** Not through `useTranslation`, which copies the whole instance for each component that mounts. */
+export const useLocale = (): Locale => useSyncExternalStore(onLanguageChange, currentLocale);

@@ -28,5 +28,8 @@ export type MenuEntry = ReturnType<typeof useMenu>[number];
 /** A tab always opens at its top, so that it is a sure way home. */
 export function openEntry({ navigation }: BottomTabBarProps, { name, top }: MenuEntry): void {
   forgetArrival();
-  navigation.navigate(name, { state: { routes: [{ name: top }] } });
+  const { state, params } = navigation.getState().routes.find((route) => route.name === name) ?? {};
+  const atTop = state ? state.routes.every((route) => route.name === top && !route.params) : !params;
+  // A new state mounts the screen afresh, which takes several times as long as showing it.
+  navigation.navigate(name, atTop ? undefined : { state: { routes: [{ name: top }] } });
 }

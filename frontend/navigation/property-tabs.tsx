@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '@/components/ui/toast';
+import { cn } from '@/lib/cn';
 import { PropertyContext, useProperty, type Place } from '@/lib/property';
 import { useIsWide } from '@/lib/theme';
 import { SectionsContext, type Section } from './section';
@@ -20,9 +21,10 @@ function SectionStack({ section }: { section: Section }) {
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = useIsWide() ? bottom : 0;
   // On the web a tab out of view would stay within the keyboard's reach.
-  const display = !useIsFocused() && Platform.OS === 'web' ? 'none' : 'flex';
+  // It keeps its layout, or its list would have to measure every row again.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
-    <View style={{ flex: 1, display, paddingBottom }}>
+    <View className={cn('flex-1', hidden && 'web:invisible')} style={{ paddingBottom }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(section.screens)
           .filter(([, screen]) => can(screen.can ?? 'take_part'))
