@@ -9,7 +9,13 @@ export default defineConfig({
     silent: 'passed-only',
     maxWorkers: 2,
     projects: [
-      { test: { name: 'unit', include: ['contract/test/**/*.test.ts', 'frontend/test/unit/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'unit',
+          testTimeout: shared.testTimeout,
+          include: ['contract/test/**/*.test.ts', 'frontend/test/unit/**/*.test.ts'],
+        },
+      },
       { test: { name: 'embedded', ...shared, include: [api], env: { TEST_ENGINE: 'embedded' } } },
       // The embedded engine runs one transaction at a time, so races prove something only here.
       {
