@@ -49,7 +49,8 @@ export function PropertyTabs({ place }: { place: Place }) {
       <SectionsContext value={sections}>
         <View className="flex-1" style={{ paddingLeft: left, paddingRight: right }}>
           <Tabs.Navigator
-            backBehavior="history"
+            // Android's back button leads to Home, and from there out of the app.
+            backBehavior={Platform.OS === 'web' ? 'history' : 'firstRoute'}
             screenOptions={{ headerShown: false, tabBarPosition: wide ? 'left' : 'bottom' }}
             tabBar={(props) => (wide ? <Sidebar {...props} /> : <TabBar {...props} />)}
           >

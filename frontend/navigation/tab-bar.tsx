@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useKeyboardOpen } from '@/hooks/use-keyboard-open';
 import { cn } from '@/lib/cn';
 import { useTabBar } from '@/store/tab-bar';
 import { openEntry, useMenu } from './menu';
@@ -16,6 +17,8 @@ export function TabBar(props: BottomTabBarProps) {
   const open = props.state.routes[props.state.index]?.name;
   const current = tabs.some(({ name }) => name === open) ? open : 'more';
 
+  // It would ride on top of the keyboard, in the little room that is left.
+  if (useKeyboardOpen()) return null;
   return (
     <View className="bg-card" style={{ paddingBottom: props.insets.bottom }}>
       {!hidden && (

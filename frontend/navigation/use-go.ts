@@ -21,7 +21,7 @@ export function useRoomForDetail(): boolean {
 }
 
 /** The last step from one section into another, which Back retraces. */
-let arrival: { from?: string; at: ScreenName } | undefined;
+let arrival: { from?: string; at: ScreenName; atDetail: boolean } | undefined;
 
 function noteArrival(step: typeof arrival): void {
   arrival = step;
@@ -51,11 +51,12 @@ export function useGo() {
         ? CommonActions.navigate(name, params, { pop: true })
         : CommonActions.navigate(section.name, { screen: name, params, initial: false, pop: true }),
     );
-    if (section !== here) noteArrival({ from: here?.name, at: name });
+    if (section !== here) noteArrival({ from: here?.name, at: name, atDetail: 'id' in (params ?? {}) });
   }
 
   function back(): void {
-    const origin = arrival?.at === route.name ? arrival.from : undefined;
+    // A detail has its list's name, and one opened from the list goes back to the list.
+    const origin = arrival?.at === route.name && (arrival.atDetail || !selected) ? arrival.from : undefined;
     if (origin) forgetArrival();
     if (isTop) navigation.dispatch(CommonActions.navigate(origin ?? 'more'));
     else if (!isFirst) navigation.dispatch(StackActions.pop());

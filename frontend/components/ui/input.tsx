@@ -19,7 +19,8 @@ export function Input({ invalid, className, ...props }: InputProps) {
       textAlignVertical={props.multiline ? 'top' : 'center'}
       className={cn(
         INPUT,
-        'font-sans text-base text-ink',
+        // iOS sets a field's text off centre when it has a line height.
+        'font-sans text-[1rem] web:text-base text-ink',
         props.multiline && 'min-h-28',
         invalid && 'border-bad',
         className,

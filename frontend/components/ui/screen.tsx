@@ -3,6 +3,7 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/hooks/use-back-button';
 import { useProperty } from '@/lib/property';
 import { useGo } from '@/navigation/use-go';
 import { useTabBar } from '@/store/tab-bar';
@@ -31,6 +32,7 @@ export function Screen({ title, subtitle, actions, children }: Props) {
   const focused = useIsFocused();
   const { top } = useSafeAreaInsets();
 
+  useBackButton(focused && hasBack, back);
   useLayoutEffect(
     () => navigation.setOptions({ title: title === name ? name : `${title} · ${name}` }),
     [navigation, title, name],

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useToast } from '@/store/toast';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -6,6 +7,10 @@ import { Text } from './text';
 /** Floats at the foot of its parent, and lets taps through to what lies under it. */
 export function Toast({ className }: { className: string }) {
   const message = useToast((state) => state.message);
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
     <View
       role="status"

@@ -4,6 +4,7 @@ import { cn } from '@/lib/cn';
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress'> {
   onPress?(): void;
+  'aria-current'?: boolean | 'page';
   ref?: Ref<View>;
 }
 
@@ -22,6 +23,8 @@ export function Touchable({ role = 'button', className, onPress, ...props }: Tou
     <Pressable
       role={role}
       className={cn('min-h-11 active:opacity-70', className)}
+      // A phone's screen reader knows no "current", only "selected".
+      aria-selected={Platform.OS !== 'web' && props['aria-current'] ? true : undefined}
       onPress={() => onPress?.()}
       {...keyboard}
       {...props}

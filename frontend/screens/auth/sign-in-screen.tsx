@@ -8,6 +8,7 @@ import { LanguagePills } from '@/components/auth/language-pills';
 import { ServerForm } from '@/components/auth/server-form';
 import { Button } from '@/components/ui/button';
 import { Porch } from '@/components/ui/porch';
+import { useBackButton } from '@/hooks/use-back-button';
 import { device } from '@/lib/platform/device';
 import { serverAddress, useSession } from '@/store/session';
 
@@ -17,6 +18,7 @@ export function SignInScreen() {
   const demo = useHealth(server).data?.demo;
   const [step, setStep] = useState<'server' | 'email' | 'code'>(server ? 'email' : 'server');
   const [email, setEmail] = useState('');
+  useBackButton(step === 'code', () => setStep('email'));
 
   function askForCode(sentTo: string): void {
     setEmail(sentTo);
