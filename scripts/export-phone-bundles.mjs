@@ -1,15 +1,22 @@
 // Bundles the app for both phones, which catches imports that only the web accepts.
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
 import { expo } from './lib/expo.mjs';
+import { root } from './lib/run.mjs';
 
-// One at a time: NativeWind writes its compiled styles to one place.
+const read = (...names) => fs.readFileSync(path.resolve(root, ...names), 'utf8');
+const { light, dark } = JSON.parse(read('frontend/lib/tokens.json'));
+const pageColours = `"--page":{light:"${light.page}",dark:"${dark.page}"}`.toLowerCase();
+
 for (const platform of ['android', 'ios']) {
-  expo([
-    'export',
-    '--platform',
-    platform,
-    '--no-minify',
-    '--no-bytecode',
-    '--output-dir',
-    `../dist/${platform}`,
-  ]);
+  const folder = path.join(root, 'dist', platform);
+  expo(['export', '--platform', platform, '--no-minify', '--no-bytecode', '--output-dir', folder]);
+
+  // NativeWind empties the phones' style files whenever Metro starts, and an app without them still bundles.
+  const { bundle } = JSON.parse(read(folder, 'metadata.json')).fileMetadata[platform];
+  assert.ok(
+    read(folder, bundle).includes(pageColours),
+    `The ${platform} bundle has no styles. Did another Expo command start in this folder meanwhile?`,
+  );
 }

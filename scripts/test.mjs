@@ -19,6 +19,7 @@ const SUITES = [
     name: 'phone-bundles',
     command: 'node scripts/check-phone-config.mjs && node scripts/export-phone-bundles.mjs',
   },
+  { name: 'phone', command: 'cd frontend && npx jest' },
   { name: 'postgres', needs: 'postgresql', command: 'npx vitest run --project postgres' },
   { name: 'embedded', command: 'npx vitest run --project embedded' },
   { name: 'unit', command: 'npx vitest run --project unit' },
