@@ -62,6 +62,8 @@ export default defineConfig([
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  // Each cold start loads the app's modules anew, which only `require` can do.
+  { files: ['frontend/test/phone/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   forbid('contract', ['backend', 'frontend']),
   forbid('backend', ['frontend']),
   forbid('backend/services', ['frontend', 'api', 'demo', 'commands']),

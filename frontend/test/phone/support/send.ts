@@ -8,7 +8,7 @@ export async function send(url, { body, ...options }) {
   return { status: response.statusCode, headers: response.headers, bytes: await buffer(response) };
 }
 
-/** Runs one of `errands.mts` beside the server. */
+/** Runs one of `errands.mjs` beside the server. */
 export async function backstage(errand, ...values) {
   const url = `${process.env.BACKSTAGE_URL}/${errand}`;
   const { status, bytes } = await send(url, { method: 'POST', body: JSON.stringify(values) });

@@ -3,7 +3,7 @@ const { once } = require('node:events');
 
 /** The backend is an ES module with WebAssembly, which Jest's sandbox cannot hold, so it gets its own process. */
 module.exports = async () => {
-  globalThis.backstage = fork(require.resolve('./backstage.mts'), {
+  globalThis.backstage = fork(require.resolve('./backstage.mjs'), {
     execArgv: ['--import', 'tsx'],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });

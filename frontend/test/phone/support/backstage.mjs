@@ -6,7 +6,7 @@ import { json } from 'node:stream/consumers';
 const listener = http.createServer();
 await once(listener.listen(0, '127.0.0.1'), 'listening');
 // Jest compiles the app meanwhile; its calls wait for the server.
-const ready = import('./errands.mts');
+const ready = import('./errands.mjs');
 process.send(`http://127.0.0.1:${listener.address().port}`);
 
 listener.on('request', async (request, response) => {
