@@ -31,7 +31,8 @@ const samples = [
       context.register(context.stream(randomBytes(MAX_FILE_BYTES - 4096))),
     ),
   },
-  ...extraPdfs(),
+  // What a PDF holds is nothing to the database, so one engine will do.
+  ...(process.env.TEST_ENGINE === 'postgres' ? extraPdfs() : []),
 ];
 
 test.each(samples)(
