@@ -47,6 +47,18 @@ test('three taps from Home book the last-used resource, on Copenhagen time in Ne
   ]);
 });
 
+test('the browser’s Back takes the confirm dialog with it', async ({ laundry }) => {
+  const page = await laundry.visit(laundry.anna, 'home');
+  await tab(page, 'Bookings').click();
+  await button(page, /, Free$/)
+    .first()
+    .click();
+  await expect(dialog(page)).toBeVisible();
+  await page.goBack();
+  await expect(text(page, 'Coming up')).toBeVisible();
+  await expect(dialog(page)).toHaveCount(0);
+});
+
 test('Acceptance check 2: Double booking', async ({ laundry }) => {
   const { washer, anna, bo, visit } = laundry;
   const pages = await Promise.all([visit(anna, 'bookings'), visit(bo, 'bookings')]);

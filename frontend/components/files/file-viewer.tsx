@@ -4,6 +4,7 @@ import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
 import { Heading } from '@/components/ui/text';
+import { useCloseOnLeave } from '@/hooks/use-close-on-leave';
 import { ShareButton } from './share-button';
 import { Viewer, type ViewerProps } from './viewer/viewer';
 
@@ -15,6 +16,7 @@ export function FullScreenViewer({
 }: Pick<ViewerProps, 'source' | 'label'> & { onClose(): void }) {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  useCloseOnLeave(onClose);
   return (
     <Modal
       transparent

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnLeave } from '@/hooks/use-close-on-leave';
 import { Button } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -21,6 +22,7 @@ interface DialogProps {
 /** Open for as long as it is mounted. A tap beside it does nothing, so a slip loses no text. */
 export function Dialog({ title, text, icon, tone, children, onClose }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
+  useCloseOnLeave(onClose);
   return (
     <Modal
       transparent
