@@ -1,4 +1,5 @@
 import type { Resource } from '@resident/contract/schemas';
+import { WINDOW_DAYS } from '@resident/contract/slots';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -26,6 +27,7 @@ export function ResourceRules({ resource }: { resource: Resource }) {
   return (
     <View className="max-w-[720px] gap-1.5">
       <Rule icon="clock" text={words.hours(resource)} />
+      <Rule icon="calendar" text={t('windowRule', { days: WINDOW_DAYS })} />
       <Rule icon="home" text={t('limitRule', { count: resource.max_future_bookings })} />
       <Rule icon="rotate-ccw" text={words.cutoff(resource)} />
       <Rule icon="clipboard" text={resource.house_rules} />
