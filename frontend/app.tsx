@@ -12,7 +12,13 @@ import { CrashBoundary } from '@/screens/auth/crash-boundary';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { useSession } from '@/store/session';
 
-const SignedIn = lazy(() => import('@/navigation/signed-in'));
+const loadSignedIn = () => import('@/navigation/signed-in');
+const SignedIn = lazy(loadSignedIn);
+
+// For someone who is signed in, that code is fetched while React starts. A failure shows when it is needed.
+launch()
+  .then(() => useSession.getState().signInId && loadSignedIn())
+  .catch(() => undefined);
 
 function SignedOut() {
   const [queries] = useState(createQueryClient);
