@@ -17,7 +17,7 @@ const SignedIn = lazy(loadSignedIn);
 
 // For someone who is signed in, that code is fetched while React starts. A failure shows when it is needed.
 launch()
-  .then(() => useSession.getState().signInId && loadSignedIn())
+  .then(() => (useSession.getState().signInId ? loadSignedIn() : undefined))
   .catch(() => undefined);
 
 function SignedOut() {
