@@ -1,7 +1,7 @@
-import { capitalise, formatClock } from '@resident/contract/format';
+import { capitalise, formatClock, type DateStyle } from '@resident/contract/format';
 import type { Resource, StaffBooking } from '@resident/contract/schemas';
-import { MINUTES_PER_DAY, slotsPerDay } from '@resident/contract/slots';
-import { dateOf, daysBetween, timeOf, type Moment } from '@resident/contract/time';
+import { MINUTES_PER_DAY, slotsPerDay, WINDOW_DAYS } from '@resident/contract/slots';
+import { addDays, dateOf, daysBetween, timeOf, weekNumber, type Moment } from '@resident/contract/time';
 import { useTranslation } from 'react-i18next';
 import { useWords } from './use-words';
 
@@ -49,6 +49,14 @@ export function useBookingWords() {
     range,
     period,
     nearPeriod,
+    /** `Tue` */
+    dayName: (date: string): string => capitalise(words.date(date, 'dayName').replace('.', '')),
+    /** `January · week 2` */
+    monthAndWeek: (date: string): string =>
+      capitalise(t('monthAndWeek', { month: words.date(date, 'month'), week: weekNumber(date) })),
+    /** When a day beyond the window comes within it. */
+    opens: (date: string, style: DateStyle): string =>
+      t('opensOn', { day: words.date(addDays(date, 1 - WINDOW_DAYS), style) }),
     cutoff: ({ cancel_cutoff_hours: hours }: Resource): string =>
       hours === 0 ? t('cutoffAtStart') : t('cutoffRule', { duration: duration(hours * 60) }),
     hours: (resource: Resource): string =>

@@ -1,6 +1,7 @@
 import { describe } from '@resident/contract/errors';
 import type { Reading } from '@resident/contract/reading';
 import type * as Schemas from '@resident/contract/schemas';
+import { instantAt, minutesOf } from '@resident/contract/time';
 import { useEffect, useRef, useState } from 'react';
 import {
   useForm as useFields,
@@ -16,10 +17,10 @@ import { useDraft } from './use-draft';
 
 type Readers<Values> = { [Name in keyof Values]?: (typed: string) => Reading<unknown> };
 
-/** The form's values, with typed text replaced by what its reader made of it. */
+/** The form's values, with typed text replaced by what its reader made of it, if anything. */
 type Read<Values, R> = {
   [Name in keyof Values]: R extends Record<Name, (typed: string) => Reading<infer Value>>
-    ? Value
+    ? Value | undefined
     : Values[Name];
 };
 
@@ -28,7 +29,7 @@ interface FormOptions<Values, R, Input, Result> {
   /** Fields whose text must be read first, such as `{ amount_ore: readAmount }`. */
   read?: R;
   /** Shapes the values as the call wants them. Left out when they already are. */
-  toInput?(values: Read<Values, R>): unknown;
+  toInput?(values: Read<Values, R>): FieldValues;
   /** The server's own schema, so that every problem shows at once. zod is loaded on first use. */
   schema?(schemas: typeof Schemas): Parameters<typeof Schemas.check>[0];
   /** The form field that shows a problem with an input field of another name. */
@@ -70,14 +71,18 @@ async function inputFrom<Values extends FieldValues, R extends Readers<Values>>(
     if (problem) problems[name] = values[name].trim() ? problem : { code: 'required' };
   }
 
-  // `toInput` may count on every reading being there.
-  const unreadable = Object.keys(problems).length > 0;
-  let input = toInput && !unreadable ? toInput(readValues as Read<Values, R>) : readValues;
-  if (schema && !(toInput && unreadable)) {
+  let input = toInput ? toInput(readValues as Read<Values, R>) : readValues;
+  if (schema) {
     const schemas = await loadSchemas();
     const result = schemas.check(schema(schemas), input);
-    if (result.problems) problems = { ...result.problems, ...problems };
-    else input = result.data;
+    if (result.problems) {
+      // What is missing because a field could not be read is that field's problem, and no other's.
+      const unreadable = Object.keys(problems).length > 0;
+      const others = Object.entries(result.problems).filter(
+        ([name]) => !unreadable || input[name.replace(/\..*/, '')] !== undefined,
+      );
+      problems = { ...Object.fromEntries(others), ...problems };
+    } else input = result.data as FieldValues;
   }
 
   const messages = Object.entries(problems).map(([name, problem]) => [
@@ -111,15 +116,16 @@ export function useForm<Values extends FieldValues, Input, Result, R extends Rea
   function showProblems(error: unknown): unknown {
     if (!(error instanceof Failure) || !error.details.fields) return error;
     const unshown: Record<string, string> = {};
-    let shouldFocus = true;
+    const shown = new Map<string, string>();
     for (const [inputName, message] of Object.entries(error.details.fields)) {
       const candidates = [options.shownAt?.[inputName], inputName, inputName.split('.')[0]];
       const name = candidates.find((candidate) => candidate && fields.control._names.mount.has(candidate));
-      if (!name) unshown[inputName] = message;
-      else {
-        fields.setError(name as Path<Values>, { message }, { shouldFocus });
-        shouldFocus = false;
-      }
+      if (name) shown.set(name, message);
+      else unshown[inputName] = message;
+    }
+    const first = Object.keys(options.initial).find((name) => shown.has(name));
+    for (const [name, message] of shown) {
+      fields.setError(name as Path<Values>, { message }, { shouldFocus: name === first });
     }
     return Object.keys(unshown).length > 0 ? new Failure('invalid', { fields: unshown }) : undefined;
   }
@@ -150,3 +156,7 @@ export function readWholeNumber(typed: string): Reading<number | null> {
   if (text === '') return { value: null };
   return /^\d{1,9}$/.test(text) ? { value: Number(text) } : { problem: { code: 'whole_number' } };
 }
+
+/** The moment that a date field and a time field give together, once both can be read. */
+export const momentOf = (date?: string, time?: string): Date | undefined =>
+  date && time ? instantAt(date, minutesOf(time)) : undefined;

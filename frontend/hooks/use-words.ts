@@ -6,6 +6,9 @@ import type { Place } from '@/lib/property';
 
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' } as const;
 
+/** Keeps `kl. 12.49` on one line. */
+const unbroken = (text: string): string => text.replaceAll('kl. ', 'kl.\u00a0');
+
 /** Dates, times and people in the user's language. Times are Copenhagen's. */
 export function useWords() {
   const { t } = useTranslation();
@@ -25,8 +28,8 @@ export function useWords() {
     when: (moment: Moment) => t('dayAtTime', { day: day(dateOf(moment)), time: formatTime(moment, locale) }),
     date: (date: string, style?: DateStyle) => formatDate(date, locale, style),
     time: (moment: Moment) => formatTime(moment, locale),
-    moment: (moment: Moment, style?: DateStyle) => formatMoment(moment, locale, style),
-    span: (start: Moment, end: Moment, style?: DateStyle) => formatSpan(start, end, locale, style),
+    moment: (moment: Moment, style?: DateStyle) => unbroken(formatMoment(moment, locale, style)),
+    span: (start: Moment, end: Moment, style?: DateStyle) => unbroken(formatSpan(start, end, locale, style)),
     /** Null is someone who has left, and empty someone who has given no name yet. */
     person: (name: string | null) => (name === null ? t('formerResident') : name || t('roles.resident')),
     /** `2B · Board member` */

@@ -1,6 +1,6 @@
 /** The server's grid as the screens show it. */
-import type { Slot, SlotGrid } from '@resident/contract/schemas';
-import { periodOf, type SlotState } from '@resident/contract/slots';
+import type { Booking, Slot, SlotGrid } from '@resident/contract/schemas';
+import { overlaps, periodOf, type SlotState } from '@resident/contract/slots';
 import { addDays, dateOf, instantAt, minutesOf, timeOf, weekStart } from '@resident/contract/time';
 
 /** A slot that was free when last heard of is `unknown`. */
@@ -16,6 +16,27 @@ function stateAt(slot: Slot, now: number, current: boolean): ShownState {
   const { start, end } = periodOf(slot);
   if (end <= now || (start <= now && !slot.booking_id)) return 'past';
   return slot.state === 'free' && !current ? 'unknown' : slot.state;
+}
+
+/** After a change of slots, the user's own booking stands in the place of those that it takes. */
+export function withOwnBookings(grid: SlotGrid, own: Booking[]): SlotGrid {
+  const asSlot = ({ id, starts_at, ends_at }: Booking): Slot => ({
+    booking_id: id,
+    starts_at,
+    ends_at,
+    state: 'mine',
+  });
+  const mine = own.map(asSlot);
+
+  function inPlaceOf(slot: Slot): Slot[] {
+    const takers =
+      slot.state === 'taken' ? mine.filter((one) => overlaps(periodOf(one), periodOf(slot))) : [];
+    return takers.length > 0 ? takers : [slot];
+  }
+  return {
+    ...grid,
+    days: grid.days.map(({ date, slots }) => ({ date, slots: [...new Set(slots.flatMap(inPlaceOf))] })),
+  };
 }
 
 /** A saved grid may be days old: time has passed over it, and unless `current` nothing in it is known to be free. */

@@ -2,9 +2,10 @@
 import { LINE_KINDS, type CategorySums } from '@resident/contract/accounts';
 import { formatAmount } from '@resident/contract/money';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { G, Rect, Text } from 'react-native-svg';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useColors } from '@/lib/theme';
 
 /** The library keeps this much room for axes, even hidden ones. */
@@ -30,7 +31,7 @@ function shorten(text: string, most: number): string {
 export function CategoryBars({ rows, width }: { rows: Row[]; width: number }) {
   const { t } = useTranslation('accounts');
   const colors = useColors();
-  const scale = Math.min(useWindowDimensions().fontScale, 1.4);
+  const scale = Math.min(useTextScale(), 1.4);
   const font = { fontFamily: 'Inter', fontSize: FONT_SIZE * scale };
   const letter = font.fontSize * LETTER_WIDTH;
   const largest = Math.max(1, ...rows.flatMap((row) => [row.income_ore, row.expense_ore]));

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBook } from '@/api/bookings';
-import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { FailureNotice, Notice } from '@/components/ui/notice';
 import { useBookingWords } from '@/hooks/use-booking-words';
@@ -20,7 +19,7 @@ import { UnitChoice } from './unit-choice';
 
 /** Shows the quota, the cut-off and the house rules, and books. */
 export function BookDialog({ resource, grid, slot, now, onClose }: SlotDialogProps) {
-  const { t } = useTranslation('bookings');
+  const { t } = useTranslation(['bookings', 'common']);
   const { units } = useProperty();
   const words = useBookingWords();
   const go = useGo();
@@ -54,21 +53,27 @@ export function BookDialog({ resource, grid, slot, now, onClose }: SlotDialogPro
 
   const used = grid.quota.find((quota) => quota.unit_id === unitId)?.used;
   const refused = hasCode(error, 'limit');
-  const atLimit = refused || (used !== undefined && used >= max);
+  // A booking whose answer was lost may itself have filled the quota, and must still get its retry.
+  const atLimit = refused || (book.isIdle && used !== undefined && used >= max);
+  const send = () =>
+    book.mutate({ resource_id: resource.id, starts_at: slot.starts_at, unit_id: unitId }, { onSuccess });
+  const action =
+    atLimit && used !== undefined
+      ? { confirmLabel: t('seeMine'), cancelLabel: t('common:close'), onConfirm: showMine, local: true }
+      : { confirmLabel: t('book'), onConfirm: send };
   const deadline = cancelDeadline(Date.parse(slot.starts_at), cutoff);
   const unitProblem = hasCode(error, 'invalid') ? error.details.fields?.unit_id : undefined;
 
   return (
     <ConfirmDialog
       icon="clock"
-      title={t('confirmTitle', { name })}
+      tone={atLimit ? 'bad' : 'info'}
+      title={t(atLimit ? 'limitTitle' : 'confirmTitle', { name })}
       text={text}
-      confirmLabel={t('book')}
+      {...action}
       busy={book.isPending}
       error={refused || unitProblem ? undefined : error}
-      onConfirm={() =>
-        book.mutate({ resource_id: resource.id, starts_at: slot.starts_at, unit_id: unitId }, { onSuccess })
-      }
+
       onClose={onClose}
     >
       <UnitChoice
@@ -79,32 +84,34 @@ export function BookDialog({ resource, grid, slot, now, onClose }: SlotDialogPro
           setUnitId(id);
         }}
       />
-      {atLimit && (
+      {atLimit ? (
         <Notice
-          key={String(refused)}
-          tone={refused ? 'bad' : 'waiting'}
+          tone="bad"
           text={
             refused
               ? messageOf(error, words.locale)
               : describe({ code: 'limit', params: { max } }, words.locale)
           }
-          action={
-            used !== undefined && <Button small variant="outline" label={t('seeMine')} onPress={showMine} />
-          }
         />
+      ) : (
+        <>
+          {now > deadline && (
+            <Notice tone="waiting" text={t('insideCutoff', { duration: words.duration(cutoff * 60) })} />
+          )}
+          <View className="gap-1.5">
+            {used !== undefined && (
+              <Rule icon="home" text={t('quotaAfter', { used: Math.min(used + 1, max), max })} />
+            )}
+            {now <= deadline && (
+              <Rule
+                icon="rotate-ccw"
+                text={t('cancelUntil', { moment: words.moment(deadline, 'weekday') })}
+              />
+            )}
+            <Rule icon="clipboard" text={resource.house_rules} />
+          </View>
+        </>
       )}
-      {now > deadline && (
-        <Notice tone="waiting" text={t('insideCutoff', { duration: words.duration(cutoff * 60) })} />
-      )}
-      <View className="gap-1.5">
-        {used !== undefined && !atLimit && (
-          <Rule icon="home" text={t('quotaAfter', { used: used + 1, max })} />
-        )}
-        {now <= deadline && (
-          <Rule icon="rotate-ccw" text={t('cancelUntil', { moment: words.moment(deadline, 'weekday') })} />
-        )}
-        <Rule icon="clipboard" text={resource.house_rules} />
-      </View>
     </ConfirmDialog>
   );
 }

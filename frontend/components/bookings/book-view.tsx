@@ -1,9 +1,10 @@
-import type { Resource } from '@resident/contract/schemas';
-import { useState, type ComponentProps } from 'react';
+import type { Booking, Resource } from '@resident/contract/schemas';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSlots } from '@/api/resources';
 import { Loaded } from '@/components/ui/loaded';
 import { Pills } from '@/components/ui/pills';
+import { useChosenDay } from '@/hooks/use-chosen-day';
 import { useLastResource } from '@/hooks/use-last-resource';
 import { useParams } from '@/navigation/section';
 import { useGo } from '@/navigation/use-go';
@@ -23,13 +24,13 @@ function Slots(props: Omit<ComponentProps<typeof SlotPicker>, 'grid' | 'received
   );
 }
 
-export function BookView({ resources }: { resources: Resource[] }) {
+export function BookView({ resources, own }: { resources: Resource[]; own?: Booking[] }) {
   const { t } = useTranslation('bookings');
   const go = useGo();
   const params = useParams<'Bookings'>();
   const lastBooked = useLastResource().read();
   // Kept across resources: someone who finds Saturday full looks at the other washer's Saturday.
-  const [date, setDate] = useState<string>();
+  const [date, setDate] = useChosenDay();
 
   const active = resources.filter((resource) => resource.active);
   const withId = (id?: string) => active.find((resource) => resource.id === id);
@@ -49,6 +50,7 @@ export function BookView({ resources }: { resources: Resource[] }) {
       <Slots
         key={resource.id}
         resource={resource}
+        own={own}
         date={date}
         onDate={setDate}
         asked={params.resource === resource.id ? params.at : undefined}

@@ -1,46 +1,34 @@
-import { capitalise } from '@resident/contract/format';
-import { weekNumber } from '@resident/contract/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { MonthCalendar } from '@/components/ui/month-calendar';
 import { Text } from '@/components/ui/text';
-import { useWords } from '@/hooks/use-words';
+import { useBookingWords } from '@/hooks/use-booking-words';
 import { weekOf } from '@/lib/slot-grid';
 import { DayButton } from './day-button';
+import { DayCard, DayRow, Month } from './day-cards';
 import { WeekArrow, type DayChoice } from './week-arrow';
 
 /** The phone's week strip, which opens to a month. */
 export function DayPicker(choice: DayChoice) {
   const { days, date: chosen, onDate } = choice;
   const { t } = useTranslation('bookings');
-  const words = useWords();
+  const words = useBookingWords();
   const [monthOpen, setMonthOpen] = useState(false);
 
   function pick(date: string): void {
-    setMonthOpen(false);
+    if (days.some((day) => day.date === date)) setMonthOpen(false);
     onDate(date);
   }
 
+  const renderDay = (date: string, inColumns?: boolean) => (
+    <DayButton date={date} days={days} inColumns={inColumns} chosen={date === chosen} onPress={pick} />
+  );
+
   if (monthOpen) {
     return (
-      <Card className="gap-1 p-1.5">
-        <MonthCalendar
-          initial={chosen}
-          min={days[0]?.date}
-          max={days.at(-1)?.date}
-          renderDay={(date) => (
-            <DayButton
-              inMonth
-              date={date}
-              day={days.find((day) => day.date === date)}
-              chosen={date === chosen}
-              onPress={pick}
-            />
-          )}
-        />
+      <DayCard>
+        <Month days={days} initial={chosen} renderDay={renderDay} />
         <Button
           small
           variant="ghost"
@@ -48,15 +36,15 @@ export function DayPicker(choice: DayChoice) {
           label={t('showWeek')}
           onPress={() => setMonthOpen(false)}
         />
-      </Card>
+      </DayCard>
     );
   }
 
   return (
-    <Card className="gap-0 p-1.5 pt-0.5">
+    <DayCard>
       <View className="flex-row flex-wrap items-center justify-end">
         <Text variant="strong" aria-live="polite" className="shrink grow basis-[7rem] pl-2.5">
-          {capitalise(t('monthAndWeek', { month: words.date(chosen, 'month'), week: weekNumber(chosen) }))}
+          {words.monthAndWeek(chosen)}
         </Text>
         <View className="flex-row">
           <WeekArrow {...choice} step={-1} variant="ghost" />
@@ -70,13 +58,7 @@ export function DayPicker(choice: DayChoice) {
           />
         </View>
       </View>
-      <View className="flex-row flex-wrap">
-        {weekOf(days, chosen).map(({ date, day }) => (
-          <View key={date} className="w-[14.28%] min-w-[2.4rem]">
-            <DayButton date={date} day={day} chosen={date === chosen} onPress={onDate} />
-          </View>
-        ))}
-      </View>
-    </Card>
+      <DayRow dates={weekOf(days, chosen).map(({ date }) => date)} renderDay={renderDay} />
+    </DayCard>
   );
 }

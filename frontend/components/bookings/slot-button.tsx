@@ -6,6 +6,7 @@ import { useBookingWords } from '@/hooks/use-booking-words';
 import { cn } from '@/lib/cn';
 import type { ShownSlot, ShownState } from '@/lib/slot-grid';
 import { useOnline } from '@/store/connection';
+import { CAPTION } from './day-button';
 
 const LOOKS: Record<ShownState, { surface: string; text: string }> = {
   free: { surface: 'border-primary bg-card web:hover:bg-tint', text: 'text-accent' },
@@ -18,18 +19,18 @@ const LOOKS: Record<ShownState, { surface: string; text: string }> = {
 
 interface Props {
   slot: ShownSlot;
-  /** In a month, the day's number stands for the slot. */
-  dayNumber?: number;
+  /** In a month, its day stands for the slot. */
+  day?: { date: string; inColumns: boolean };
   onPress(slot: ShownSlot): void;
 }
 
-export function SlotButton({ slot, dayNumber, onPress }: Props) {
+export function SlotButton({ slot, day, onPress }: Props) {
   const { t } = useTranslation('bookings');
   const words = useBookingWords();
   const online = useOnline();
   const { state } = slot;
   const { surface, text } = LOOKS[state];
-  const inMonth = dayNumber !== undefined;
+
   const holder = state === 'taken' ? words.holder(slot) : '';
 
   return (
@@ -40,18 +41,19 @@ export function SlotButton({ slot, dayNumber, onPress }: Props) {
       className={cn(
         'grow items-center justify-center rounded-xl border py-1',
         surface,
-        inMonth ? 'min-h-14' : 'min-h-[58px] px-1',
+        day ? ['min-h-14', !day.inColumns && 'm-px'] : 'min-h-[58px] px-1',
       )}
     >
+      {day && !day.inColumns && <Text className={cn(CAPTION, text)}>{words.dayName(day.date)}</Text>}
       <Text
         variant="strong"
         className={cn('max-w-full text-center', text, state === 'taken' && 'line-through')}
       >
-        {dayNumber ?? words.range(slot.starts_at, slot.ends_at)}
+        {day ? Number(day.date.slice(8)) : words.range(slot.starts_at, slot.ends_at)}
       </Text>
-      {inMonth ? (
-        <Text allowFontScaling={false} className={cn('text-[11px] font-medium leading-[14px]', text)}>
-          {(holder && slot.unit_label?.slice(0, 6)) || t(`shortStates.${state}`)}
+      {day ? (
+        <Text className={cn(CAPTION, text)}>
+          {state === 'unknown' ? '–' : (holder && slot.unit_label?.slice(0, 6)) || t(`states.${state}`)}
         </Text>
       ) : (
         <Text

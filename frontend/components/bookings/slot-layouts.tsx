@@ -5,12 +5,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
-import { MonthCalendar } from '@/components/ui/month-calendar';
 import { Heading, Text } from '@/components/ui/text';
-import { useWords } from '@/hooks/use-words';
+import { useBookingWords } from '@/hooks/use-booking-words';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { cn } from '@/lib/cn';
 import { weekOf, type ShownSlot } from '@/lib/slot-grid';
 import { DayButton } from './day-button';
+import { DayCard, Month } from './day-cards';
 import { DayPicker } from './day-picker';
 import { SlotButton } from './slot-button';
 import { WeekArrow, type DayChoice } from './week-arrow';
@@ -35,7 +36,8 @@ function TitleRow({ title, children }: { title: string; children: ReactNode }) {
 
 export function DayLayout({ badges, onSlot, ...choice }: Props) {
   const { days, date } = choice;
-  const words = useWords();
+  const minWidth = 88 * useTextScale();
+  const words = useBookingWords();
   return (
     <>
       <DayPicker {...choice} />
@@ -44,7 +46,7 @@ export function DayLayout({ badges, onSlot, ...choice }: Props) {
         {days
           .find((day) => day.date === date)
           ?.slots.map((slot) => (
-            <View key={slot.starts_at} className="w-1/3 min-w-[5.5rem] p-1">
+            <View key={slot.starts_at} className="w-1/3 p-1" style={{ minWidth }}>
               <SlotButton slot={slot} onPress={onSlot} />
             </View>
           ))}
@@ -55,7 +57,7 @@ export function DayLayout({ badges, onSlot, ...choice }: Props) {
 
 export function WeekLayout({ today, badges, onSlot, ...choice }: Props) {
   const { t } = useTranslation('bookings');
-  const words = useWords();
+  const words = useBookingWords();
   const monday = weekStart(choice.date);
   const title = t('weekTitle', {
     week: weekNumber(monday),
@@ -82,7 +84,7 @@ export function WeekLayout({ today, badges, onSlot, ...choice }: Props) {
                 date === today && 'bg-tint text-accent',
               )}
             >
-              {capitalise(words.date(date, 'dayName').replace('.', ''))} {Number(date.slice(8))}
+              {words.dayName(date)} {Number(date.slice(8))}
             </Text>
             {day ? (
               day.slots.map((slot) => (
@@ -93,7 +95,7 @@ export function WeekLayout({ today, badges, onSlot, ...choice }: Props) {
             ) : (
               <View className="grow items-center justify-center rounded-xl bg-page p-1">
                 <Text variant="small" className="text-center">
-                  {t(date < today ? 'states.past' : 'notOpenYet')}
+                  {date < today ? t('states.past') : words.opens(date, 'dayShort')}
                 </Text>
               </View>
             )}
@@ -104,21 +106,21 @@ export function WeekLayout({ today, badges, onSlot, ...choice }: Props) {
   );
 }
 
-export function MonthLayout({ days, date: initial, badges, onSlot }: Props) {
+export function MonthLayout({ days, date: initial, badges, onDate, onSlot }: Props) {
   const { t } = useTranslation('bookings');
 
-  function renderDay(date: string) {
+  function renderDay(date: string, inColumns: boolean) {
     const slot = days.find((day) => day.date === date)?.slots[0];
-    if (!slot) return <DayButton inMonth date={date} />;
-    return <SlotButton slot={slot} dayNumber={Number(date.slice(8))} onPress={onSlot} />;
+    if (!slot) return <DayButton inColumns date={date} days={days} onPress={onDate} />;
+    return <SlotButton slot={slot} day={{ date, inColumns }} onPress={onSlot} />;
   }
 
   return (
     <>
       <TitleRow title={t('pickDay')}>{badges}</TitleRow>
-      <Card className="p-1.5">
-        <MonthCalendar initial={initial} min={days[0]?.date} max={days.at(-1)?.date} renderDay={renderDay} />
-      </Card>
+      <DayCard>
+        <Month days={days} initial={initial} renderDay={renderDay} />
+      </DayCard>
     </>
   );
 }

@@ -1,12 +1,14 @@
-import type { Resource, SlotGrid } from '@resident/contract/schemas';
-import { slotsPerDay } from '@resident/contract/slots';
+import { capitalise } from '@resident/contract/format';
+import type { Booking, Resource, SlotGrid } from '@resident/contract/schemas';
+import { slotsPerDay, WINDOW_DAYS } from '@resident/contract/slots';
 import { dateOf } from '@resident/contract/time';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
+import { useBookingWords } from '@/hooks/use-booking-words';
 import { useShownGrid } from '@/hooks/use-shown-grid';
 import { useProperty } from '@/lib/property';
-import { bestDay, type ShownSlot } from '@/lib/slot-grid';
+import { bestDay, withOwnBookings, type ShownSlot } from '@/lib/slot-grid';
 import { useIsWide } from '@/lib/theme';
 import { InfoDialog } from './info-dialog';
 import { SlotDialog } from './slot-dialog';
@@ -16,6 +18,8 @@ interface Props {
   resource: Resource;
   grid: SlotGrid;
   receivedAt: number;
+  /** The user's bookings, of any resource. */
+  own?: Booking[];
   /** The day that the user chose, if they have. */
   date?: string;
   onDate(date: string): void;
@@ -24,11 +28,17 @@ interface Props {
   onAnswered(): void;
 }
 
-export function SlotPicker({ resource, grid, receivedAt, date, onDate, asked, onAnswered }: Props) {
+export function SlotPicker({ resource, grid, receivedAt, own, date, onDate, asked, onAnswered }: Props) {
   const { t } = useTranslation('bookings');
   const { units } = useProperty();
   const wide = useIsWide();
-  const { days, now, current } = useShownGrid(grid, receivedAt);
+  const words = useBookingWords();
+  const ownGrid = useMemo(
+    () => withOwnBookings(grid, own?.filter(({ resource_id }) => resource_id === resource.id) ?? []),
+    [grid, own, resource.id],
+  );
+  const { days, now, current } = useShownGrid(ownGrid, receivedAt);
+  const [tooEarly, setTooEarly] = useState<string>();
   // A copy, so that a refresh does not swap the dialog under the user's finger.
   const [opened, setOpened] = useState<ShownSlot>();
   // Chosen once, so that the day does not jump when a neighbour takes its last slot.
@@ -63,10 +73,18 @@ export function SlotPicker({ resource, grid, receivedAt, date, onDate, asked, on
         today={today}
         date={inView ?? best ?? today}
         badges={badges}
-        onDate={onDate}
+        onDate={(picked) => (days.some((day) => day.date === picked) ? onDate(picked) : setTooEarly(picked))}
         onSlot={setOpened}
       />
       {slot && <SlotDialog resource={resource} grid={grid} slot={slot} now={now} onClose={close} />}
+      {tooEarly && (
+        <InfoDialog
+          icon="calendar"
+          title={capitalise(words.date(tooEarly, 'weekday'))}
+          text={`${words.opens(tooEarly, 'weekday')}.\n${t('windowRule', { days: WINDOW_DAYS })}`}
+          onClose={() => setTooEarly(undefined)}
+        />
+      )}
       {asked && current && !askedSlot && (
         <InfoDialog icon="calendar" title={t('noSuchSlot')} text={t('noSuchSlotText')} onClose={close} />
       )}

@@ -1,5 +1,4 @@
 import type { EventSummary } from '@resident/contract/schemas';
-import { View } from 'react-native';
 import { Row } from '@/components/ui/row';
 import { EventTag, tagOf } from './event-tag';
 import { useEventWords } from './use-event-words';
@@ -19,13 +18,7 @@ export function EventRow({ event, ...row }: Props) {
       tone={event.cancelled ? 'neutral' : 'info'}
       title={event.title}
       detail={`${start}\n${[event.place, going].filter(Boolean).join(' · ')}`}
-      trailing={
-        tag && (
-          <View className="w-full items-start">
-            <EventTag tag={tag} />
-          </View>
-        )
-      }
+      note={tag && <EventTag tag={tag} />}
       {...row}
     />
   );

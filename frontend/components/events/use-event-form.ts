@@ -1,9 +1,9 @@
 import type { Reading } from '@resident/contract/reading';
 import type { EventDetail } from '@resident/contract/schemas';
-import { addDays, instantAt, minutesOf } from '@resident/contract/time';
+import { addDays } from '@resident/contract/time';
 import { readDate, readTime } from '@resident/contract/typed-time';
 import { useCreateEvent } from '@/api/events';
-import { readWholeNumber, useForm } from '@/hooks/use-form';
+import { momentOf, readWholeNumber, useForm } from '@/hooks/use-form';
 
 const BLANK = {
   title: '',
@@ -19,21 +19,14 @@ const BLANK = {
 
 export type EventValues = typeof BLANK;
 
-export const momentOf = (date: string, time: string): Date => instantAt(date, minutesOf(time));
-
 const readOptionalDate = (typed: string): Reading<string | null> =>
   typed.trim() ? readDate(typed) : { value: null };
-
-/** Read with the times, so that an empty form shows all that it lacks at once. */
-const readTitle = (typed: string): Reading<string> =>
-  typed.trim() ? { value: typed } : { problem: { code: 'required' } };
 
 export const useEventForm = (onDone: (event: EventDetail) => void) =>
   useForm({
     initial: BLANK,
     draft: 'event',
     read: {
-      title: readTitle,
       date: readDate,
       start_time: readTime,
       end_time: readTime,
@@ -42,9 +35,12 @@ export const useEventForm = (onDone: (event: EventDetail) => void) =>
     },
     toInput: ({ date, start_time, end_time, end_date, booking_id, ...rest }) => ({
       ...rest,
-      starts_at: momentOf(date, start_time).toISOString(),
+      starts_at: momentOf(date, start_time)?.toISOString(),
       // Ending at midnight means at the end of the day.
-      ends_at: momentOf(end_date ?? addDays(date, end_time === '00:00' ? 1 : 0), end_time).toISOString(),
+      ends_at: momentOf(
+        end_date === null ? date && addDays(date, end_time === '00:00' ? 1 : 0) : end_date,
+        end_time,
+      )?.toISOString(),
       booking_id: booking_id || null,
     }),
     schema: (schemas) => schemas.newEvent,

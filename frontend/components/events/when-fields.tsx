@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { DateField } from '@/components/form/date-field';
 import { TimeField } from '@/components/form/time-field';
 import { Notice } from '@/components/ui/notice';
-import type { Form } from '@/hooks/use-form';
+import { momentOf, type Form } from '@/hooks/use-form';
 import { useNow } from '@/hooks/use-now';
-import { momentOf, type EventValues } from './use-event-form';
+import type { EventValues } from './use-event-form';
 
 const HALF = 'grow basis-36';
 
@@ -17,7 +17,7 @@ export function WhenFields({ form }: { form: Form<EventValues> }) {
   const now = useNow();
   const [typedDate, typedTime] = useWatch({ control: form.fields.control, name: ['date', 'start_time'] });
   const { value: date } = readDate(typedDate);
-  const { value: time = '23:59' } = readTime(typedTime);
+  const start = momentOf(date, readTime(typedTime).value ?? '23:59');
   return (
     <>
       <DateField form={form} name="date" label={t('date')} min={dateOf(now)} />
@@ -25,7 +25,7 @@ export function WhenFields({ form }: { form: Form<EventValues> }) {
         <TimeField form={form} name="start_time" label={t('starts')} className={HALF} />
         <TimeField form={form} name="end_time" label={t('ends')} className={HALF} />
       </View>
-      {date && momentOf(date, time) <= now ? <Notice tone="waiting" text={t('inPast')} /> : null}
+      {start && start <= now ? <Notice tone="waiting" text={t('inPast')} /> : null}
       <DateField
         form={form}
         name="end_date"

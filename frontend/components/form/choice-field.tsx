@@ -1,8 +1,8 @@
 import type { FieldValues } from 'react-hook-form';
 import { Checkbox } from '@/components/ui/checkbox';
+import type { Option } from '@/components/ui/choices';
 import { Pills } from '@/components/ui/pills';
 import { Radios } from '@/components/ui/radios';
-import type { Option } from '@/components/ui/segments';
 import { Select } from '@/components/ui/select';
 import { Field, useField, type FieldProps } from './field';
 

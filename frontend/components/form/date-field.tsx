@@ -4,6 +4,7 @@ import { readDate, typedDate } from '@resident/contract/typed-time';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { MonthCalendar } from '@/components/ui/month-calendar';
@@ -14,6 +15,9 @@ import { useWords } from '@/hooks/use-words';
 import { cn } from '@/lib/cn';
 import { useField, type FieldProps } from './field';
 import { TextField } from './text-field';
+
+/** A month of 44 px days inside a dialog with its usual margins. */
+const ROOM_FOR_MARGINS = 416;
 
 /** A date, typed or picked, with the reading shown back. Pair it with `read: { name: readDate }`. */
 export function DateField<Values extends FieldValues>({
@@ -26,6 +30,7 @@ export function DateField<Values extends FieldValues>({
   const { value: typed, change } = useField(props);
   const { value: date } = readDate(typed);
   const [open, setOpen] = useState(false);
+  const narrow = useWindowDimensions().width < ROOM_FOR_MARGINS;
   const close = () => setOpen(false);
 
   function renderDay(day: string) {
@@ -73,9 +78,9 @@ export function DateField<Values extends FieldValues>({
         }
       />
       {open && (
-        <Dialog title={props.label} onClose={close}>
+        <Dialog bleeds={narrow} title={props.label} onClose={close}>
           <MonthCalendar initial={date ?? min ?? today} min={min} renderDay={renderDay} />
-          <Button variant="outline" label={t('close')} onPress={close} />
+          <Button variant="outline" label={t('close')} onPress={close} className={cn(narrow && 'mx-4')} />
         </Dialog>
       )}
     </>

@@ -15,7 +15,7 @@ export const STATUS_LOOK: Record<InvoiceStatus, { tone: Tone; icon: IconName }> 
 /** A pending invoice shows how far it has come. */
 export function StatusBadge({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation('invoices');
-  const { status, approvals, approvals_required: required } = invoice;
-  const label = status === 'pending' ? t('progress', { approvals, required }) : t(`statuses.${status}`);
+  const { status, approvals, approvals_required: count } = invoice;
+  const label = status === 'pending' ? t('progress', { approvals, count }) : t(`statuses.${status}`);
   return <Badge label={label} {...STATUS_LOOK[status]} />;
 }

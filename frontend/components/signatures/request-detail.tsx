@@ -9,6 +9,7 @@ import { Card } from '@/components/ui/card';
 import { ACTION, Actions } from '@/components/ui/dialog';
 import { Notice } from '@/components/ui/notice';
 import { Heading, Text } from '@/components/ui/text';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useWords } from '@/hooks/use-words';
 import { CheckCopyDialog } from './check-copy-dialog';
 import { EvidenceCard } from './evidence-card';
@@ -37,13 +38,13 @@ export function RequestDetail({ request, titled, refetch }: Props) {
   const { t } = useTranslation('signatures');
   const words = useWords();
   const dateLine = useRequestDate();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const [checking, setChecking] = useState(false);
   const file = usePinnedFile(request);
   const signing = useSigning(request, file, refetch);
 
   const form = signing.offered && <SignForm id={request.id} signing={signing} ready={file.ready} />;
-  const pinned = height / fontScale >= PINNED_FROM;
+  const pinned = height / useTextScale() >= PINNED_FROM;
   const people = (
     <>
       <SignersCard request={request} />

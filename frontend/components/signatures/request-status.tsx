@@ -1,5 +1,6 @@
 import type { SignatureRequest, SignatureRequestStatus } from '@resident/contract/schemas';
 import { dateOf } from '@resident/contract/time';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import type { IconName } from '@/components/ui/icon';
@@ -14,12 +15,18 @@ export const STATUS_LOOK: Record<SignatureRequestStatus, { tone: Tone; icon: Ico
   withdrawn: { tone: 'neutral', icon: 'corner-up-left' },
 };
 
-export function RequestBadge({ request }: { request: SignatureRequest }) {
+/** Where a request stands, in a word or two and as a badge's look. */
+export function useRequestStatus(): (request: SignatureRequest) => ComponentProps<typeof Badge> {
   const { t } = useTranslation('signatures');
-  const { status, replaced, signed_count: signed, signer_count: all } = request;
-  if (status === 'open' && replaced) return <Badge tone="bad" icon="alert-triangle" label={t('replaced')} />;
-  const label = status === 'open' ? t('progress', { signed, all }) : t(`status.${status}`);
-  return <Badge {...STATUS_LOOK[status]} label={label} />;
+  return ({ status, replaced, signed_count: signed, signer_count: count }) => {
+    if (status !== 'open') return { ...STATUS_LOOK[status], label: t(`status.${status}`) };
+    if (replaced) return { tone: 'bad', icon: 'alert-triangle', label: t('replaced') };
+    return { ...STATUS_LOOK.open, label: t('progress', { signed, count }) };
+  };
+}
+
+export function RequestBadge({ request }: { request: SignatureRequest }) {
+  return <Badge {...useRequestStatus()(request)} />;
 }
 
 /** The date that matters: the deadline while a request is open, and afterwards the day it ended. */

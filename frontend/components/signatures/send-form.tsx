@@ -1,6 +1,6 @@
 import type { PossibleSigner, PropertyDocument, SignatureRequestDetail } from '@resident/contract/schemas';
 import { DEFAULT_SIGNING_DAYS } from '@resident/contract/signing';
-import { addDays, dateOf, instantAt, minutesOf } from '@resident/contract/time';
+import { addDays, dateOf } from '@resident/contract/time';
 import { readDate, typedDate } from '@resident/contract/typed-time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { SubmitBar } from '@/components/form/submit';
 import { Body } from '@/components/ui/body';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { useForm } from '@/hooks/use-form';
+import { momentOf, useForm } from '@/hooks/use-form';
 import { useNow } from '@/hooks/use-now';
 import { SignersField } from './signers-field';
 
@@ -35,7 +35,7 @@ export function SendForm({ document, people, earlier, header, onSent }: Props) {
       document_id: document.id,
       // Someone chosen earlier may since have left.
       signer_ids: signer_ids.filter((id) => people.some((person) => person.id === id)),
-      expires_at: instantAt(last_day, minutesOf('23:59')).toISOString(),
+      expires_at: momentOf(last_day, '23:59')?.toISOString(),
       replaces_id: earlier?.id,
     }),
     schema: (schemas) => schemas.newSignatureRequest,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCloseOnLeave } from '@/hooks/use-close-on-leave';
+import { cn } from '@/lib/cn';
 import { Button } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
@@ -16,11 +17,13 @@ interface DialogProps {
   icon?: IconName;
   tone?: Tone;
   children?: ReactNode;
+  /** Reaches the window's edges, for content that needs all of a small phone's width. */
+  bleeds?: boolean;
   onClose(): void;
 }
 
 /** Open for as long as it is mounted. A tap beside it does nothing, so a slip loses no text. */
-export function Dialog({ title, text, icon, tone, children, onClose }: DialogProps) {
+export function Dialog({ title, text, icon, tone, children, bleeds, onClose }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
   useCloseOnLeave(onClose);
   return (
@@ -36,9 +39,14 @@ export function Dialog({ title, text, icon, tone, children, onClose }: DialogPro
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow items-center justify-center p-4"
+            contentContainerClassName={cn('grow items-center justify-center p-4', bleeds && 'px-0')}
           >
-            <View className="w-full max-w-[420px] gap-3.5 rounded-3xl border border-line bg-card p-5">
+            <View
+              className={cn(
+                'w-full max-w-[420px] gap-3.5 rounded-3xl border border-line bg-card p-5',
+                bleeds && 'px-0.5',
+              )}
+            >
               {icon && <IconTile round icon={icon} tone={tone} />}
               <Heading variant="dialogTitle" className="text-center">
                 {title}

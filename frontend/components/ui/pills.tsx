@@ -1,46 +1,31 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { cn } from '@/lib/cn';
-import type { ChoiceProps } from './segments';
+import { Choices, type ChoiceProps } from './choices';
 import { Text } from './text';
-import { Touchable } from './touchable';
+
+const classOf = (chosen: boolean) =>
+  cn(
+    'min-w-11 max-w-full items-center justify-center rounded-3xl border px-4 py-1',
+    chosen ? 'border-ink bg-ink' : 'border-line bg-card',
+  );
 
 /** One of several, the chosen one dark. They wrap, unless `scroll` keeps them on one line. */
-export function Pills<Value>({
-  label,
-  options,
-  value,
-  onChange,
-  className,
-  scroll,
-}: ChoiceProps<Value> & { scroll?: boolean }) {
+export function Pills<Value>({ className, scroll, ...choice }: ChoiceProps<Value> & { scroll?: boolean }) {
   const group = (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <Choices
+      {...choice}
       className={cn('flex-row gap-2', !scroll && ['flex-wrap', className])}
+      classOf={classOf}
     >
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            className={cn(
-              'min-w-11 max-w-full items-center justify-center rounded-3xl border px-4 py-1',
-              chosen ? 'border-ink bg-ink' : 'border-line bg-card',
-            )}
-          >
-            <Text variant="label" className={chosen ? 'text-card' : 'text-soft'}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+      {({ label }, chosen) => (
+        <Text variant="label" className={chosen ? 'text-card' : 'text-soft'}>
+          {label}
+        </Text>
+      )}
+    </Choices>
   );
-  return scroll ? (
+  if (!scroll) return group;
+  return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
@@ -48,7 +33,5 @@ export function Pills<Value>({
     >
       {group}
     </ScrollView>
-  ) : (
-    group
   );
 }

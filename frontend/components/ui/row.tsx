@@ -12,6 +12,8 @@ interface Props {
   title: string;
   /** The grey line under the title. */
   detail?: string;
+  /** A badge under the text. */
+  note?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** Takes the chevron's place, and drops under the text where there is no room. Not for buttons in a pressable row. */
@@ -23,7 +25,18 @@ interface Props {
   className?: string;
 }
 
-export function Row({ title, detail, icon, tone, trailing, selected, plain, onPress, className }: Props) {
+export function Row({
+  title,
+  detail,
+  note,
+  icon,
+  tone,
+  trailing,
+  selected,
+  plain,
+  onPress,
+  className,
+}: Props) {
   const classes = cn(
     'flex-row items-center gap-3',
     !plain && [CARD, 'p-3.5'],
@@ -37,6 +50,7 @@ export function Row({ title, detail, icon, tone, trailing, selected, plain, onPr
         <View className="shrink grow basis-32">
           <Text variant="strong">{title}</Text>
           {detail ? <Text variant="meta">{detail}</Text> : null}
+          {note ? <View className="items-start pt-1.5">{note}</View> : null}
         </View>
         {trailing}
       </View>

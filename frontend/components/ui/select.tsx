@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { cn } from '@/lib/cn';
 import { Button } from './button';
+import type { ChoiceProps } from './choices';
 import { Dialog } from './dialog';
 import { Icon } from './icon';
 import { INPUT, SearchBox } from './input';
 import { Radios } from './radios';
-import type { ChoiceProps } from './segments';
 import { Text } from './text';
 import { Touchable } from './touchable';
 

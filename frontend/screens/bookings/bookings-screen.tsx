@@ -20,8 +20,8 @@ export function BookingsScreen() {
   const wide = useIsWide();
   const { view, resource } = useParams<'Bookings'>();
   const resources = useResources();
-  const { data: mine = [], first } = useMyBookings();
-  const count = `${mine.length}${first?.next_cursor ? '+' : ''}`;
+  const { data: mine, first } = useMyBookings();
+  const count = `${mine?.length}${first?.next_cursor ? '+' : ''}`;
 
   // Staff without a unit hold no bookings.
   const segments = (units.length > 0 || view) && (
@@ -29,7 +29,7 @@ export function BookingsScreen() {
       label={t('common:sections.bookings')}
       options={[
         { value: undefined, label: t('book') },
-        { value: 'mine' as const, label: mine.length > 0 ? `${t('mine')} (${count})` : t('mine') },
+        { value: 'mine' as const, label: mine?.length ? `${t('mine')} (${count})` : t('mine') },
       ]}
       value={view}
       onChange={(next) => go.to('Bookings', { ...(next && { view: next }), ...(resource && { resource }) })}
@@ -59,7 +59,7 @@ export function BookingsScreen() {
       ) : (
         <Body full={wide} className="w-full max-w-[1200px] self-center">
           {!wide && segments}
-          <Loaded query={resources}>{({ items }) => <BookView resources={items} />}</Loaded>
+          <Loaded query={resources}>{({ items }) => <BookView resources={items} own={mine} />}</Loaded>
         </Body>
       )}
     </Screen>

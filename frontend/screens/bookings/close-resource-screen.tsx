@@ -1,6 +1,6 @@
 import { formatClock } from '@resident/contract/format';
 import { overlaps, periodOf } from '@resident/contract/slots';
-import { addDays, dateOf, instantAt, minutesOf } from '@resident/contract/time';
+import { addDays, dateOf } from '@resident/contract/time';
 import { readDate, readTime, typedDate } from '@resident/contract/typed-time';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,7 @@ import { TimeField } from '@/components/form/time-field';
 import { Body } from '@/components/ui/body';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
-import { useForm } from '@/hooks/use-form';
+import { momentOf, useForm } from '@/hooks/use-form';
 import { useNow } from '@/hooks/use-now';
 import { useLocale } from '@/lib/i18n';
 import { useParams } from '@/navigation/section';
@@ -22,9 +22,6 @@ import { toast } from '@/store/toast';
 
 const DATE = 'min-w-[11rem] flex-[3]';
 const TIME = 'min-w-[8rem] flex-[2]';
-
-const instantOf = (date?: string, time?: string) =>
-  date && time ? instantAt(date, minutesOf(time)) : undefined;
 
 export function CloseResourceScreen() {
   const { t } = useTranslation('bookings');
@@ -43,8 +40,8 @@ export function CloseResourceScreen() {
     read: { from: readDate, fromTime: readTime, to: readDate, toTime: readTime },
     toInput: ({ reason, from, fromTime, to, toTime }) => ({
       reason,
-      starts_at: instantOf(from, fromTime)?.toISOString(),
-      ends_at: instantOf(to, toTime)?.toISOString(),
+      starts_at: momentOf(from, fromTime)?.toISOString(),
+      ends_at: momentOf(to, toTime)?.toISOString(),
     }),
     schema: (schemas) => schemas.newClosure,
     shownAt: { starts_at: 'from', ends_at: 'to' },
@@ -60,8 +57,8 @@ export function CloseResourceScreen() {
     control: form.fields.control,
     name: ['from', 'fromTime', 'to', 'toTime'],
   });
-  const start = instantOf(readDate(from).value, readTime(fromTime).value)?.getTime();
-  const end = instantOf(readDate(to).value, readTime(toTime).value)?.getTime();
+  const start = momentOf(readDate(from).value, readTime(fromTime).value)?.getTime();
+  const end = momentOf(readDate(to).value, readTime(toTime).value)?.getTime();
   const bookings = useResourceBookings(id).data;
   const count =
     start && end && start < end

@@ -1,10 +1,12 @@
 import type { StaffBooking } from '@resident/contract/schemas';
+import { isOnGrid, periodOf } from '@resident/contract/slots';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useResource, useResourceBookings } from '@/api/resources';
 import { ResourceRules } from '@/components/bookings/resource-rules';
 import { RevokeDialog } from '@/components/bookings/revoke-dialog';
 import { Closures } from '@/components/resources/closures';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Actions } from '@/components/ui/dialog';
@@ -82,6 +84,12 @@ export function ResourceScreen() {
           <Row
             title={words.holder(booking)}
             detail={words.period(booking)}
+            note={
+              resource &&
+              !isOnGrid(resource, periodOf(booking)) && (
+                <Badge tone="waiting" icon="alert-triangle" label={t('offGridMark')} />
+              )
+            }
             trailing={
               manages && (
                 <Button

@@ -5,7 +5,7 @@ import { useSignatureRequest } from '@/api/signatures';
 import { preparePdfPages } from '@/components/files/viewer/pdf-pages';
 import { RequestDetail } from '@/components/signatures/request-detail';
 import { RequestList } from '@/components/signatures/request-list';
-import { RequestBadge, useRequestDate } from '@/components/signatures/request-status';
+import { useRequestDate, useRequestStatus } from '@/components/signatures/request-status';
 import { ActionBar, Body } from '@/components/ui/body';
 import { Button } from '@/components/ui/button';
 import { ListDetail } from '@/components/ui/list-detail';
@@ -21,6 +21,7 @@ export function SignScreen() {
   const go = useGo();
   useEffect(() => preparePdfPages(), []);
   const dateLine = useRequestDate();
+  const statusOf = useRequestStatus();
   const query = useSignatureRequest(id);
   const request = query.data;
 
@@ -29,7 +30,7 @@ export function SignScreen() {
   );
   const bar =
     alone && request
-      ? { title: request.title, subtitle: dateLine(request), actions: <RequestBadge request={request} /> }
+      ? { title: request.title, subtitle: `${dateLine(request)} · ${statusOf(request).label}` }
       : { title: t('common:sections.sign'), actions: beside && send };
 
   return (
