@@ -1,11 +1,11 @@
 import type { Entry } from './entry';
 
 export const bookingErrors = {
-  slot_taken: { status: 409, en: 'This slot was just taken.', da: 'Tiden er lige blevet taget.' },
+  slot_taken: { status: 409, en: 'This slot was just taken.', da: 'En anden har lige booket tiden.' },
   limit: {
     status: 409,
     en: 'The unit has reached its limit of future bookings here ({max}). Use or cancel one before booking again.',
-    da: 'Boligen har nået grænsen for kommende bookinger her ({max}). Brug eller aflys en, før du booker igen.',
+    da: 'Boligen har allerede så mange kommende bookinger her, som den må ({max}). Brug eller aflys en af dem, før du booker igen.',
   },
   cutoff: {
     status: 409,

@@ -42,7 +42,7 @@ export const commonErrors = {
   unreachable: {
     status: 503,
     en: 'The server cannot be reached. Check your connection and try again.',
-    da: 'Der er ingen forbindelse til serveren. Tjek dit netværk, og prøv igen.',
+    da: 'Der er ingen forbindelse til serveren. Tjek din internetforbindelse, og prøv igen.',
   },
   timeout: {
     status: 504,

@@ -12,7 +12,7 @@ export const fieldErrors = {
   too_many: { en: 'There is room for at most {max}.', da: 'Der er højst plads til {max}.' },
   end_before_start: {
     en: 'The end must be after the start.',
-    da: 'Sluttidspunktet skal ligge efter starten.',
+    da: 'Sluttidspunktet skal ligge efter starttidspunktet.',
   },
   email_unreadable: {
     en: 'Enter an e-mail address, such as name@example.dk.',

@@ -3,7 +3,7 @@ import type { Entry } from './entry';
 export const peopleErrors = {
   server_unknown: {
     en: 'No building answers at that address. Check it against the link in your invitation, and check your connection.',
-    da: 'Ingen ejendom svarer på den adresse. Sammenlign med linket i din invitation, og tjek dit netværk.',
+    da: 'Ingen ejendom svarer på den adresse. Sammenlign med linket i din invitation, og tjek din internetforbindelse.',
   },
   code_unreadable: { en: 'The code has 8 digits.', da: 'Koden er på 8 cifre.' },
   wrong_code: {
@@ -32,12 +32,12 @@ export const peopleErrors = {
   already_member: {
     status: 409,
     en: 'That address already has this role and unit.',
-    da: 'Den adresse har allerede denne rolle og bolig.',
+    da: 'Personen har allerede den rolle og bolig.',
   },
   already_joined: {
     status: 409,
     en: 'This invitation has already been accepted.',
-    da: 'Invitationen er allerede taget i brug.',
+    da: 'Invitationen er allerede accepteret.',
   },
   unit_exists: { status: 409, en: 'That unit already exists.', da: 'Den bolig findes allerede.' },
   unit_in_use: {

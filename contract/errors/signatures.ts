@@ -1,11 +1,11 @@
 import type { Entry } from './entry';
 
 export const signatureErrors = {
-  doc_changed: { status: 409, en: 'Document changed; reload.', da: 'Dokumentet er ændret; genindlæs.' },
+  doc_changed: { status: 409, en: 'Document changed; reload.', da: 'Dokumentet er ændret. Genindlæs det.' },
   request_closed: {
     status: 409,
     en: 'This document is no longer open for signing.',
-    da: 'Dokumentet er ikke længere åbent for underskrift.',
+    da: 'Dokumentet kan ikke længere underskrives.',
   },
   /** Invoices answer with this one too. */
   already_decided: {

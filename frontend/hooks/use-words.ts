@@ -32,6 +32,11 @@ export function useWords() {
     span: (start: Moment, end: Moment, style?: DateStyle) => unbroken(formatSpan(start, end, locale, style)),
     /** Null is someone who has left, and empty someone who has given no name yet. */
     person: (name: string | null) => (name === null ? t('formerResident') : name || t('roles.resident')),
+    /** `Mette, Ole and Åse` */
+    together: (names: string[]): string =>
+      [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(` ${t('and')} `),
+    /** `Jonas Berg (you)` */
+    you: (name: string): string => t('you', { name }),
     /** `2B · Board member` */
     standing: ({ units, roles }: Place) =>
       [

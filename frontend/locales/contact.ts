@@ -45,7 +45,7 @@ export const da: typeof en = {
     administrator: 'Betaling, kontrakter og flytning',
     caretaker: 'Reparationer, nøgler og fællesarealer',
   },
-  vacant: 'Ingen har denne rolle lige nu. Din besked venter, til nogen får den.',
+  vacant: 'Der er ingen på posten lige nu. Din besked bliver gemt, til der kommer en.',
   write: 'Skriv',
   writeTo: { administrator: 'Skriv til administratoren', caretaker: 'Skriv til viceværten' },
   to: { administrator: 'Til administratoren', caretaker: 'Til viceværten' },
@@ -64,7 +64,7 @@ export const da: typeof en = {
   emptyText: {
     inbox: 'Beboernes henvendelser vises her.',
     closed: 'De henvendelser, du lukker, gemmes her.',
-    sent: 'Vælg Skriv ovenfor. Svaret vises her.',
+    sent: 'Tryk på Skriv ovenfor. Svaret vises her.',
   },
   subject: 'Emne',
   category: 'Kategori',

@@ -61,9 +61,9 @@ export const da: typeof en = {
   stillUploading: 'Vent, til filen er sendt, og prøv så igen.',
   denied: {
     camera:
-      'Appen må ikke bruge kameraet. Åbn Indstillinger, og giv adgang til kameraet. Du kan også fortsætte uden billede.',
+      'Appen har ikke adgang til kameraet. Åbn Indstillinger, og slå adgangen til. Du kan også fortsætte uden billede.',
     library:
-      'Appen må ikke se dine billeder. Åbn Indstillinger, og giv adgang til billeder. Du kan også fortsætte uden billede.',
+      'Appen har ikke adgang til dine billeder. Åbn Indstillinger, og slå adgangen til. Du kan også fortsætte uden billede.',
   },
   openSettings: 'Åbn Indstillinger',
   share: 'Del',
@@ -78,6 +78,6 @@ export const da: typeof en = {
   failed: {
     password: 'Denne PDF kræver en adgangskode og kan ikke vises her. Åbn den i en anden app.',
     damaged: 'Filen kan ikke vises. Den er måske beskadiget.',
-    viewer: 'Fremviseren kunne ikke indlæses. Tjek dit netværk, og prøv igen.',
+    viewer: 'Filen kan ikke vises lige nu. Tjek din internetforbindelse, og prøv igen.',
   },
 };

@@ -22,14 +22,14 @@ export const da: typeof en = {
   toSign_other: 'Dokumenter til underskrift',
   pendingInvoices_one: 'Faktura til godkendelse',
   pendingInvoices_other: 'Fakturaer til godkendelse',
-  forYou: '{{count}} til dig',
-  comingUp: 'Det næste',
+  forYou: '{{count}} venter på dig',
+  comingUp: 'Det sker snart',
   noticeBoard: 'Opslagstavle',
   getStarted: 'Kom i gang',
   steps: { units: 'Opret boligerne', members: 'Invitér beboerne', resources: 'Opret noget at booke' },
   stepDetails: {
-    units: 'Indsæt eller skriv listen over lejligheder',
+    units: 'Indsæt eller skriv listen over boliger',
     members: 'De får hver en e-mail med et link',
-    resources: 'En vaskemaskine eller festlokalet',
+    resources: 'Fx en vaskemaskine eller et festlokale',
   },
 };

@@ -21,20 +21,20 @@ export const en = {
 export const da: typeof en = {
   property: 'Ejendommen',
   administration: 'Administration',
-  you: 'Dig',
+  you: 'Din konto',
   profile: 'Profil',
   name: 'Fulde navn',
   phone: 'Telefon (valgfrit)',
   phoneHint: 'Administratoren kan se nummeret. Beboerne kan se personalets numre.',
   notifications: 'Send mig beskeder på e-mail',
   notificationsHint:
-    'Fx om en aflyst booking eller et dokument til underskrift. Koder til at logge ind kommer altid.',
-  signOutTitle: 'Log ud?',
+    'Fx om en aflyst booking eller et dokument til underskrift. Koder til at logge ind får du altid.',
+  signOutTitle: 'Vil du logge ud?',
   signOutText: 'Gemte lister og dokumenter fjernes fra denne enhed.',
   deleteAccount: 'Slet konto',
-  deleteTitle: 'Slet din konto?',
+  deleteTitle: 'Vil du slette din konto?',
   deleteText:
     'Dit navn, din e-mail og dit telefonnummer slettes, du forlader alle ejendomme, og dine kommende bookinger aflyses. Det, du har skrevet, bliver stående som “Tidligere beboer”. Det kan ikke fortrydes.',
   deleteKeeps:
-    'Underskrifter og afgørelser om fakturaer beholder det navn, de blev givet under, som foreningens dokumentation.',
+    'Dit navn bliver stående på det, du har underskrevet, godkendt eller afvist, fordi det er foreningens dokumentation.',
 };

@@ -6,7 +6,7 @@ export const useToast = create<{ message?: string }>(() => ({}));
 
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export function hideToast(): void {
+function hideToast(): void {
   clearTimeout(timer);
   useToast.setState({ message: undefined });
 }

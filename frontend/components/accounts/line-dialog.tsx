@@ -9,6 +9,7 @@ import { ChoiceField } from '@/components/form/choice-field';
 import { confirming } from '@/components/form/submit';
 import { TextField } from '@/components/form/text-field';
 import { Button } from '@/components/ui/button';
+import { ConfirmWrite } from '@/components/ui/confirm-write';
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { useForm } from '@/hooks/use-form';
 
@@ -25,7 +26,9 @@ export function LineDialog({ accounts, line, onClose }: Props) {
   const { t } = useTranslation(['accounts', 'common']);
   const { lines } = accounts;
   const [deleting, setDeleting] = useState(false);
-  const remove = useChangeAccounts(accounts, () => ({ lines: lines.filter((other) => other !== line) }));
+  const remove = useChangeAccounts(accounts, (_: void) => ({
+    lines: lines.filter((other) => other !== line),
+  }));
   const form = useForm({
     initial: {
       kind: (line ?? lines.at(-1))?.kind ?? 'income',
@@ -42,15 +45,14 @@ export function LineDialog({ accounts, line, onClose }: Props) {
 
   if (line && deleting) {
     return (
-      <ConfirmDialog
+      <ConfirmWrite
         danger
         icon="trash-2"
         title={t('deleteTitle')}
         text={`${line.category}: ${formatAmount(line.amount_ore)}`}
         confirmLabel={t('common:delete')}
-        busy={remove.isPending}
-        error={remove.error}
-        onConfirm={() => remove.mutate(undefined, { onSuccess: onClose })}
+        write={remove}
+        onDone={onClose}
         onClose={() => setDeleting(false)}
       />
     );

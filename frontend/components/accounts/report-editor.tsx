@@ -6,6 +6,7 @@ import { FileField } from '@/components/files/file-field';
 import { confirming } from '@/components/form/submit';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { ConfirmWrite } from '@/components/ui/confirm-write';
 import { ACTION, Actions, ConfirmDialog } from '@/components/ui/dialog';
 import { Row } from '@/components/ui/row';
 import { useForm } from '@/hooks/use-form';
@@ -41,18 +42,16 @@ function UploadDialog({ accounts, onClose }: DialogProps) {
 
 function RemoveDialog({ accounts, onClose }: DialogProps) {
   const { t } = useTranslation('accounts');
-  const remove = useChangeAccounts(accounts, () => ({ report_path: null }));
+  const remove = useChangeAccounts(accounts, (_: void) => ({ report_path: null }));
   return (
-    <ConfirmDialog
+    <ConfirmWrite
       danger
       icon="trash-2"
       title={t('removeTitle')}
       text={t('removeText')}
       confirmLabel={t('removeReport')}
       onClose={onClose}
-      onConfirm={() => remove.mutate(undefined, { onSuccess: onClose })}
-      busy={remove.isPending}
-      error={remove.error}
+      write={remove}
     />
   );
 }

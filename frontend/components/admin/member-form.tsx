@@ -5,7 +5,7 @@ import { useRemoveMember, useResendInvitation, useUpdateMember } from '@/api/mem
 import { SubmitBar } from '@/components/form/submit';
 import { Body } from '@/components/ui/body';
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/dialog';
+import { ConfirmWrite } from '@/components/ui/confirm-write';
 import { FailureNotice } from '@/components/ui/notice';
 import { useForm } from '@/hooks/use-form';
 import { useGo } from '@/navigation/use-go';
@@ -21,10 +21,6 @@ export function MemberForm({ member }: { member: Member }) {
   const [removing, setRemoving] = useState(false);
   const name = memberName(member);
 
-  function leave(message: string): void {
-    toast(message);
-    go.back();
-  }
   const initial: MembershipValues = {
     email: member.invited_email,
     role: member.role,
@@ -35,7 +31,10 @@ export function MemberForm({ member }: { member: Member }) {
     initial,
     toInput: membershipInput,
     write: useUpdateMember(member.id),
-    onDone: () => leave(t('common:saved')),
+    onDone() {
+      toast(t('common:saved'));
+      go.back();
+    },
   });
 
   return (
@@ -63,15 +62,16 @@ export function MemberForm({ member }: { member: Member }) {
       </Body>
       <SubmitBar form={form} label={t('common:save')} />
       {removing && (
-        <ConfirmDialog
+        <ConfirmWrite
           danger
           icon="user-x"
           title={t('removeTitle', { name })}
           text={t('removeText')}
           confirmLabel={t('remove')}
-          busy={remove.isPending}
-          error={remove.error}
-          onConfirm={() => remove.mutate(member.id, { onSuccess: () => leave(t('removed', { name })) })}
+          write={remove}
+          input={member.id}
+          doneText={t('removed', { name })}
+          onDone={go.back}
           onClose={() => setRemoving(false)}
         />
       )}

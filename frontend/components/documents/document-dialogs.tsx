@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteDocument, useReplaceDocumentFile, useShareDocumentAgain } from '@/api/documents';
 import { FileField } from '@/components/files/file-field';
 import { confirming } from '@/components/form/submit';
+import { ConfirmWrite } from '@/components/ui/confirm-write';
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { useForm } from '@/hooks/use-form';
 import { toast } from '@/store/toast';
@@ -40,20 +41,17 @@ export function ReplaceDialog({ item, onClose }: Props) {
 export function DeleteDialog({ item, onClose, onDeleted }: Props & { onDeleted(): void }) {
   const { t } = useTranslation(['documents', 'common']);
   const remove = useDeleteDocument();
-  function onSuccess(): void {
-    toast(t('deleted'));
-    onDeleted();
-  }
   return (
-    <ConfirmDialog
+    <ConfirmWrite
       danger
       icon="trash-2"
       title={t('deleteTitle')}
       text={t('deleteText', { title: item.title })}
       confirmLabel={t('common:delete')}
-      busy={remove.isPending}
-      error={remove.error}
-      onConfirm={() => remove.mutate(item.id, { onSuccess })}
+      write={remove}
+      input={item.id}
+      doneText={t('deleted')}
+      onDone={onDeleted}
       onClose={onClose}
     />
   );
@@ -63,19 +61,15 @@ export function ShareAgainDialog({ item, onClose }: Props) {
   const { t } = useTranslation('documents');
   const share = useShareDocumentAgain();
   const names = { title: item.title, label: item.unit_label };
-  function onSuccess(): void {
-    toast(t('sharedAgain'));
-    onClose();
-  }
   return (
-    <ConfirmDialog
+    <ConfirmWrite
       icon="unlock"
       title={t('shareAgainTitle', names)}
       text={t('shareAgainText', names)}
       confirmLabel={t('shareAgain')}
-      busy={share.isPending}
-      error={share.error}
-      onConfirm={() => share.mutate(item.id, { onSuccess })}
+      write={share}
+      input={item.id}
+      doneText={t('sharedAgain')}
       onClose={onClose}
     />
   );

@@ -9,7 +9,7 @@ import { useEventWords } from './use-event-words';
 
 export function Attendees({ event }: { event: EventDetail }) {
   const { t } = useTranslation('events');
-  const { person } = useWords();
+  const { person, you } = useWords();
   const { user } = useProperty();
   return (
     <Card>
@@ -25,7 +25,7 @@ export function Attendees({ event }: { event: EventDetail }) {
         <View role="list" className="gap-2">
           {event.attendees.map(({ user_id, display_name }) => (
             <Text key={user_id} role="listitem">
-              {user_id === user.id ? t('you', { name: person(display_name) }) : person(display_name)}
+              {user_id === user.id ? you(person(display_name)) : person(display_name)}
             </Text>
           ))}
         </View>

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/button';
+import { Overlay } from '@/components/ui/overlay';
 import { Heading } from '@/components/ui/text';
-import { useCloseOnLeave } from '@/hooks/use-close-on-leave';
 import { ShareButton } from './share-button';
 import { Viewer, type ViewerProps } from './viewer/viewer';
 
@@ -16,16 +16,9 @@ export function FullScreenViewer({
 }: Pick<ViewerProps, 'source' | 'label'> & { onClose(): void }) {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  useCloseOnLeave(onClose);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <View
         className="flex-1 bg-page"
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
@@ -43,7 +36,7 @@ export function FullScreenViewer({
           extra={<ShareButton iconOnly variant="ghost" file={source.data?.file} />}
         />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Input, type InputProps } from '@/components/ui/input';
 import { Field, useField, type FieldProps } from './field';
 
-export type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
+type TextFieldProps<Values extends FieldValues> = FieldProps<Values> &
   Omit<InputProps, 'value' | 'ref'> & {
     /** A button beside the text. */
     beside?: ReactNode;

@@ -17,8 +17,7 @@ import { isOverdue, useInvoiceWords } from './use-invoice-words';
 
 function Deciders({ invoice }: { invoice: InvoiceDetail }) {
   const { t } = useTranslation('invoices');
-  const { when } = useWords();
-  const { together } = useInvoiceWords();
+  const { when, together, you } = useWords();
   const { user } = useProperty();
   const others = invoice.waiting_for.filter(({ id }) => id !== user.id).map(({ name }) => name);
   const missing = others.length < invoice.waiting_for.length ? [t('you'), ...others] : others;
@@ -31,7 +30,7 @@ function Deciders({ invoice }: { invoice: InvoiceDetail }) {
           <Row
             plain
             key={board_user_id}
-            title={board_user_id === user.id ? t('youNamed', { name }) : name}
+            title={board_user_id === user.id ? you(name) : name}
             detail={capitalise(when(decided_at))}
             trailing={<Badge label={t(`statuses.${status}`)} {...STATUS_LOOK[status]} />}
           />

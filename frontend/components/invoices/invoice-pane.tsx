@@ -4,7 +4,8 @@ import { useInvoice } from '@/api/invoices';
 import { FileViewer } from '@/components/files/file-viewer';
 import { ShareButton } from '@/components/files/share-button';
 import { Body } from '@/components/ui/body';
-import { NotLoaded, type Loadable } from '@/components/ui/loaded';
+import type { Loadable } from '@/components/ui/loaded';
+import { NotLoadedBody } from '@/components/ui/not-loaded-body';
 import { InvoiceActions } from './invoice-actions';
 import { InvoiceFacts } from './invoice-facts';
 import { InvoiceTrail, PreviousInvoices } from './invoice-record';
@@ -26,11 +27,7 @@ export function InvoicePane({ query, alone, onOpen, onFinished }: Props) {
   useInvoice(invoice?.queue.next_id);
 
   if (!invoice) {
-    return (
-      <Body>
-        <NotLoaded query={query} />
-      </Body>
-    );
+    return <NotLoadedBody query={query} />;
   }
   return (
     <>

@@ -3,9 +3,8 @@ import type { Invoice } from '@resident/contract/schemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
-import { CARD } from '@/components/ui/card';
+import { RowFrame } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
 import { cn } from '@/lib/cn';
 import { StatusBadge } from './status-badge';
 import { isOverdue, useInvoiceWords } from './use-invoice-words';
@@ -19,13 +18,12 @@ interface Props {
 }
 
 /** Amounts stand in a column of their own, so that a list can be read down. */
-export function InvoiceRow({ invoice, selected, onPress }: Props) {
+export function InvoiceRow({ invoice, ...frame }: Props) {
   const { t } = useTranslation('invoices');
   const words = useInvoiceWords();
   const overdue = isOverdue(invoice);
-  const classes = cn(CARD, 'gap-1.5 p-3.5', selected && 'border-primary');
-  const content = (
-    <>
+  return (
+    <RowFrame {...frame} className="gap-1.5">
       <View className={LINE}>
         <Text variant="strong" className="min-w-0 shrink grow basis-32">
           {invoice.supplier}
@@ -47,13 +45,6 @@ export function InvoiceRow({ invoice, selected, onPress }: Props) {
       {invoice.possible_duplicate && (
         <Badge tone="waiting" icon="copy" label={t('possibleDuplicate')} className="self-start" />
       )}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={onPress} aria-current={selected} className={classes}>
-      {content}
-    </Touchable>
-  ) : (
-    <View className={classes}>{content}</View>
+    </RowFrame>
   );
 }

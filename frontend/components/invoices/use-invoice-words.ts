@@ -28,8 +28,5 @@ export function useInvoiceWords() {
       const state = t(`states.${status}`, { day: words.day(dateOf(closed_at ?? created_at)) });
       return t(`matches.${match}`, { state });
     },
-    /** `Mette, Ole and Åse` */
-    together: (names: string[]): string =>
-      [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(` ${t('and')} `),
   };
 }

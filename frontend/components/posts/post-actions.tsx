@@ -8,7 +8,6 @@ import { ConfirmWrite } from '@/components/ui/confirm-write';
 import { FailureNotice } from '@/components/ui/notice';
 import { useProperty } from '@/lib/property';
 import { useSelection } from '@/navigation/use-go';
-import { toast } from '@/store/toast';
 
 export function PostActions({ post }: { post: Post }) {
   const { t } = useTranslation(['posts', 'common']);
@@ -51,10 +50,8 @@ export function PostActions({ post }: { post: Post }) {
           text={t('deletePostText', { title: post.title })}
           confirmLabel={t('common:delete')}
           write={remove}
-          onDone={() => {
-            toast(t('postDeleted'));
-            clear();
-          }}
+          doneText={t('postDeleted')}
+          onDone={clear}
           onClose={() => setAsking(false)}
         />
       )}

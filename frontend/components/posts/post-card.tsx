@@ -1,11 +1,9 @@
 import type { Post } from '@resident/contract/schemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CARD } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
+import { RowFrame } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { cn } from '@/lib/cn';
 import { PostHeading } from './post-heading';
 
 function Count({ icon, label }: { icon: IconName; label: string }) {
@@ -19,15 +17,11 @@ function Count({ icon, label }: { icon: IconName; label: string }) {
   );
 }
 
-export function PostCard({ post, selected, onPress }: { post: Post; selected: boolean; onPress(): void }) {
+export function PostCard({ post, ...frame }: { post: Post; selected: boolean; onPress(): void }) {
   const { t } = useTranslation('posts');
   const images = post.image_paths.length;
   return (
-    <Touchable
-      onPress={onPress}
-      aria-current={selected}
-      className={cn(CARD, 'gap-2', selected && 'border-primary')}
-    >
+    <RowFrame {...frame} className="gap-2 p-4">
       <PostHeading post={post}>
         <Text variant="strong">{post.title}</Text>
       </PostHeading>
@@ -36,6 +30,6 @@ export function PostCard({ post, selected, onPress }: { post: Post; selected: bo
         <Count icon="message-circle" label={t('commentCount', { count: post.comment_count })} />
         {images > 0 && <Count icon="image" label={t('imageCount', { count: images })} />}
       </View>
-    </Touchable>
+    </RowFrame>
   );
 }

@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useComments, usePost } from '@/api/posts';
 import { Photos } from '@/components/files/photos';
-import { Body } from '@/components/ui/body';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
-import { NotLoaded } from '@/components/ui/loaded';
 import { MessageCard } from '@/components/ui/message-card';
+import { NotLoadedBody } from '@/components/ui/not-loaded-body';
 import { Heading, Text } from '@/components/ui/text';
 import { useWords } from '@/hooks/use-words';
 import { isTransient } from '@/lib/failure';
@@ -39,11 +38,7 @@ export function PostView({ id }: { id: string }) {
 
   // A saved copy stands in while offline, but not for a post that has been deleted.
   if (!post.data || (post.error && !isTransient(post.error))) {
-    return (
-      <Body>
-        <NotLoaded query={post} />
-      </Body>
-    );
+    return <NotLoadedBody query={post} />;
   }
   return (
     <>

@@ -3,33 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiftClosure, useSlots } from '@/api/resources';
 import { Button } from '@/components/ui/button';
-import { ConfirmDialog } from '@/components/ui/dialog';
+import { ConfirmWrite } from '@/components/ui/confirm-write';
 import { Row } from '@/components/ui/row';
 import { Heading } from '@/components/ui/text';
 import { useBookingWords } from '@/hooks/use-booking-words';
-
-function LiftDialog({ closure, onClose }: { closure: Closure; onClose(): void }) {
-  const { t } = useTranslation('bookings');
-  const lift = useLiftClosure();
-  return (
-    <ConfirmDialog
-      icon="unlock"
-      title={t('liftTitle')}
-      text={t('liftText')}
-      confirmLabel={t('lift')}
-      busy={lift.isPending}
-      error={lift.error}
-      onConfirm={() => lift.mutate(closure.id, { onSuccess: onClose })}
-      onClose={onClose}
-    />
-  );
-}
 
 /** A resource's unfinished closures, each of which staff can lift. */
 export function Closures({ resourceId }: { resourceId: string }) {
   const { t } = useTranslation('bookings');
   const words = useBookingWords();
   const closures = useSlots(resourceId).data?.closures ?? [];
+  const lift = useLiftClosure();
   const [lifting, setLifting] = useState<Closure>();
   return (
     <>
@@ -46,7 +30,17 @@ export function Closures({ resourceId }: { resourceId: string }) {
           }
         />
       ))}
-      {lifting && <LiftDialog closure={lifting} onClose={() => setLifting(undefined)} />}
+      {lifting && (
+        <ConfirmWrite
+          icon="unlock"
+          title={t('liftTitle')}
+          text={t('liftText')}
+          confirmLabel={t('lift')}
+          write={lift}
+          input={lifting.id}
+          onClose={() => setLifting(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,8 @@
 import type { SignatureRequest } from '@resident/contract/schemas';
 import { View } from 'react-native';
-import { CARD } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
+import { RowFrame } from '@/components/ui/row';
 import { Text } from '@/components/ui/text';
-import { Touchable } from '@/components/ui/touchable';
-import { cn } from '@/lib/cn';
 import { RequestBadge, useRequestDate } from './request-status';
 
 interface Props {
@@ -14,14 +12,10 @@ interface Props {
 }
 
 /** The title has the row's whole width: beside a badge, a word like "generalforsamling" would break. */
-export function RequestRow({ request, selected, onPress }: Props) {
+export function RequestRow({ request, ...frame }: Props) {
   const dateLine = useRequestDate();
   return (
-    <Touchable
-      onPress={onPress}
-      aria-current={selected}
-      className={cn(CARD, 'flex-row items-center gap-3 p-3.5', selected && 'border-primary')}
-    >
+    <RowFrame {...frame} className="flex-row items-center gap-3">
       <IconTile
         icon={request.can_sign ? 'edit-3' : 'file-text'}
         tone={request.can_sign ? 'info' : 'neutral'}
@@ -35,6 +29,6 @@ export function RequestRow({ request, selected, onPress }: Props) {
           <RequestBadge request={request} />
         </View>
       </View>
-    </Touchable>
+    </RowFrame>
   );
 }

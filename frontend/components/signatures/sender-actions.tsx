@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestAction } from '@/api/signatures';
 import { Button } from '@/components/ui/button';
-import { ACTION, Actions, ConfirmDialog } from '@/components/ui/dialog';
+import { ConfirmWrite } from '@/components/ui/confirm-write';
+import { ACTION, Actions } from '@/components/ui/dialog';
 import { useProperty } from '@/lib/property';
 import { useGo } from '@/navigation/use-go';
-import { toast } from '@/store/toast';
 
 const ASKS = {
   remind: { icon: 'bell', danger: false, done: 'remindedAlready' },
@@ -17,19 +17,15 @@ function AskFirst({ id, action, onClose }: { id: string; action: keyof typeof AS
   const { t } = useTranslation('signatures');
   const write = useRequestAction(id, action);
   const { done, ...look } = ASKS[action];
-  function finish(): void {
-    onClose();
-    toast(t(done));
-  }
+
   return (
-    <ConfirmDialog
+    <ConfirmWrite
       {...look}
       title={t(`${action}Title`)}
       text={t(`${action}Text`)}
       confirmLabel={t(action)}
-      busy={write.isPending}
-      error={write.error}
-      onConfirm={() => write.mutate(undefined, { onSuccess: finish })}
+      write={write}
+      doneText={t(done)}
       onClose={onClose}
     />
   );

@@ -37,7 +37,7 @@ function Signer({ request, signature }: { request: SignatureRequestDetail; signa
   return (
     <Row
       plain
-      title={isMe ? t('you', { name }) : name}
+      title={isMe ? words.you(name) : name}
       detail={lines.filter(Boolean).join('\n')}
       trailing={<Badge {...ANSWER_LOOK[answer]} label={t(`signer.${answer}`)} />}
     />
@@ -58,8 +58,7 @@ export function SignersCard({ request }: { request: SignatureRequestDetail }) {
     if (request.my_status === 'pending') names.unshift(t('youInList'));
     if (names.length > MOST_NAMED)
       names.splice(MOST_NAMED - 1, Infinity, t('others', { count: names.length - MOST_NAMED + 1 }));
-    const last = names.pop() ?? '';
-    return names.length > 0 ? t('and', { first: names.join(', '), last }) : last;
+    return words.together(names);
   }
 
   return (

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCloseOnLeave } from '@/hooks/use-close-on-leave';
 import { cn } from '@/lib/cn';
 import { Button } from './button';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { FailureNotice } from './notice';
+import { Overlay } from './overlay';
 import { Heading, Text } from './text';
 import type { Tone } from './tone';
 
@@ -25,16 +25,9 @@ interface DialogProps {
 /** Open for as long as it is mounted. A tap beside it does nothing, so a slip loses no text. */
 export function Dialog({ title, text, icon, tone, children, bleeds, onClose }: DialogProps) {
   const { top, bottom } = useSafeAreaInsets();
-  useCloseOnLeave(onClose);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View className="flex-1 bg-scrim" style={{ paddingTop: top, paddingBottom: bottom }}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <ScrollView
@@ -57,7 +50,7 @@ export function Dialog({ title, text, icon, tone, children, bleeds, onClose }: D
           </ScrollView>
         </KeyboardAvoidingView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -8,7 +8,32 @@ import { Text } from './text';
 import type { Tone } from './tone';
 import { Touchable } from './touchable';
 
-interface Props {
+interface FrameProps {
+  selected?: boolean;
+  /** Without a card of its own, for use inside one. */
+  plain?: boolean;
+  onPress?(): void;
+  className?: string;
+}
+
+/** The card of a list's item, pressable when it leads somewhere. */
+export function RowFrame({
+  selected,
+  plain,
+  onPress,
+  className,
+  children,
+}: FrameProps & { children: ReactNode }) {
+  const classes = cn(!plain && [CARD, 'p-3.5'], selected && 'border-primary', className);
+  if (!onPress) return <View className={classes}>{children}</View>;
+  return (
+    <Touchable onPress={onPress} aria-current={selected} className={classes}>
+      {children}
+    </Touchable>
+  );
+}
+
+interface Props extends FrameProps {
   title: string;
   /** The grey line under the title. */
   detail?: string;
@@ -18,33 +43,11 @@ interface Props {
   tone?: Tone;
   /** Takes the chevron's place, and drops under the text where there is no room. Not for buttons in a pressable row. */
   trailing?: ReactNode;
-  selected?: boolean;
-  /** Without a card of its own, for use inside one. */
-  plain?: boolean;
-  onPress?(): void;
-  className?: string;
 }
 
-export function Row({
-  title,
-  detail,
-  note,
-  icon,
-  tone,
-  trailing,
-  selected,
-  plain,
-  onPress,
-  className,
-}: Props) {
-  const classes = cn(
-    'flex-row items-center gap-3',
-    !plain && [CARD, 'p-3.5'],
-    selected && 'border-primary',
-    className,
-  );
-  const content = (
-    <>
+export function Row({ title, detail, note, icon, tone, trailing, className, ...frame }: Props) {
+  return (
+    <RowFrame {...frame} className={cn('flex-row items-center gap-3', className)}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
         <View className="shrink grow basis-32">
@@ -54,14 +57,7 @@ export function Row({
         </View>
         {trailing}
       </View>
-      {onPress && !trailing && <Icon name="chevron-right" color="soft" />}
-    </>
-  );
-  return onPress ? (
-    <Touchable onPress={onPress} aria-current={selected} className={classes}>
-      {content}
-    </Touchable>
-  ) : (
-    <View className={classes}>{content}</View>
+      {frame.onPress && !trailing && <Icon name="chevron-right" color="soft" />}
+    </RowFrame>
   );
 }

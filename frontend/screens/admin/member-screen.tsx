@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useMembers } from '@/api/members';
 import { MemberForm } from '@/components/admin/member-form';
 import { memberName } from '@/components/admin/member-name';
-import { Body } from '@/components/ui/body';
-import { NotLoaded } from '@/components/ui/loaded';
+import { NotLoadedBody } from '@/components/ui/not-loaded-body';
 import { Screen } from '@/components/ui/screen';
 import { Failure } from '@/lib/failure';
 import { useParams } from '@/navigation/section';
@@ -16,9 +15,7 @@ export function MemberScreen() {
   if (!member) {
     return (
       <Screen title={t('members')}>
-        <Body>
-          <NotLoaded query={{ error: error ?? (!isFetching && new Failure('not_found')), refetch }} />
-        </Body>
+        <NotLoadedBody query={{ error: error ?? (!isFetching && new Failure('not_found')), refetch }} />
       </Screen>
     );
   }

@@ -5,7 +5,7 @@ import { ChoiceField } from '@/components/form/choice-field';
 import { SubmitBar } from '@/components/form/submit';
 import { TextField } from '@/components/form/text-field';
 import { Body } from '@/components/ui/body';
-import { NotLoaded } from '@/components/ui/loaded';
+import { NotLoadedBody } from '@/components/ui/not-loaded-body';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { useForm } from '@/hooks/use-form';
@@ -58,9 +58,7 @@ export function SettingsScreen() {
         // A saved copy may be out of date, and saving it would undo another administrator's change.
         <SettingsForm key={`${data.approvals_required} ${data.name}`} {...data} />
       ) : (
-        <Body>
-          <NotLoaded query={query} />
-        </Body>
+        <NotLoadedBody query={query} />
       )}
     </Screen>
   );

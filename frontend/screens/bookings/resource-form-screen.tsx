@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useResource } from '@/api/resources';
 import { ResourceForm } from '@/components/resources/resource-form';
-import { Body } from '@/components/ui/body';
-import { NotLoaded } from '@/components/ui/loaded';
+import { NotLoadedBody } from '@/components/ui/not-loaded-body';
 import { Screen } from '@/components/ui/screen';
 import { useParams } from '@/navigation/section';
 
@@ -23,9 +22,7 @@ export function EditResourceScreen() {
       {query.data ? (
         <ResourceForm key={query.data.id} resource={query.data} />
       ) : (
-        <Body>
-          <NotLoaded query={query} />
-        </Body>
+        <NotLoadedBody query={query} />
       )}
     </Screen>
   );

@@ -5,10 +5,9 @@ import { useDocument, useDocuments, type DocumentFilter } from '@/api/documents'
 import { DocumentDetail } from '@/components/documents/document-detail';
 import { DocumentList } from '@/components/documents/document-list';
 import { useDocumentWords } from '@/components/documents/use-document-words';
-import { Body } from '@/components/ui/body';
 import { Button } from '@/components/ui/button';
 import { ListDetail } from '@/components/ui/list-detail';
-import { NotLoaded } from '@/components/ui/loaded';
+import { NotLoadedBody } from '@/components/ui/not-loaded-body';
 import { Screen } from '@/components/ui/screen';
 import { useDebounced } from '@/hooks/use-debounced';
 import { useProperty } from '@/lib/property';
@@ -29,9 +28,7 @@ function OpenDocument({ id, listed }: { id: string; listed?: PropertyDocument })
       onDeleted={clear}
     />
   ) : (
-    <Body>
-      <NotLoaded query={query} />
-    </Body>
+    <NotLoadedBody query={query} />
   );
   return alone ? (
     <Screen title={item?.title ?? t('title')} subtitle={item && words.facts(item)}>

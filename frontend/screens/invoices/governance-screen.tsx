@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useGovernance } from '@/api/invoices';
-import { useInvoiceWords } from '@/components/invoices/use-invoice-words';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Row } from '@/components/ui/row';
@@ -16,8 +15,7 @@ const LOOK = {
 
 export function GovernanceScreen() {
   const { t } = useTranslation('invoices');
-  const { moment } = useWords();
-  const { together } = useInvoiceWords();
+  const { moment, together } = useWords();
   const changes = useGovernance();
   const present = changes.first;
 

@@ -2,8 +2,7 @@ import type { InvoiceDetail } from '@resident/contract/schemas';
 import { useTranslation } from 'react-i18next';
 import { useInvoice } from '@/api/invoices';
 import { InvoiceForm } from '@/components/invoices/invoice-form';
-import { Body } from '@/components/ui/body';
-import { NotLoaded } from '@/components/ui/loaded';
+import { NotLoadedBody } from '@/components/ui/not-loaded-body';
 import { Screen } from '@/components/ui/screen';
 import { useParams } from '@/navigation/section';
 import { useGo } from '@/navigation/use-go';
@@ -25,9 +24,7 @@ export function NewInvoiceScreen() {
   return (
     <Screen title={t('enter')}>
       {from && !earlier.data ? (
-        <Body>
-          <NotLoaded query={earlier} />
-        </Body>
+        <NotLoadedBody query={earlier} />
       ) : (
         <InvoiceForm key={from} from={earlier.data} onDone={done} />
       )}

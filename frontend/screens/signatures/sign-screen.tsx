@@ -6,10 +6,10 @@ import { preparePdfPages } from '@/components/files/viewer/pdf-pages';
 import { RequestDetail } from '@/components/signatures/request-detail';
 import { RequestList } from '@/components/signatures/request-list';
 import { useRequestDate, useRequestStatus } from '@/components/signatures/request-status';
-import { ActionBar, Body } from '@/components/ui/body';
+import { ActionBar } from '@/components/ui/body';
 import { Button } from '@/components/ui/button';
 import { ListDetail } from '@/components/ui/list-detail';
-import { NotLoaded } from '@/components/ui/loaded';
+import { NotLoadedBody } from '@/components/ui/not-loaded-body';
 import { Screen } from '@/components/ui/screen';
 import { useProperty } from '@/lib/property';
 import { useGo, useRoomForDetail, useSelection } from '@/navigation/use-go';
@@ -48,9 +48,7 @@ export function SignScreen() {
           (request ? (
             <RequestDetail key={id} request={request} titled={!alone} refetch={query.refetch} />
           ) : (
-            <Body>
-              <NotLoaded query={query} />
-            </Body>
+            <NotLoadedBody query={query} />
           ))
         }
       />
