@@ -1,166 +1,26 @@
-import { contextOf } from '../backend/core/context';
-import { seedDemo } from '../backend/demo';
-import { startTestServer } from '../backend/test/support/server';
-import { audit } from './support/audit';
-import {
-  button,
-  DESKTOP,
-  expect,
-  field,
-  PHONE,
-  signedInState,
-  test as base,
-  text,
-  webFolder,
-} from './support/fixtures';
+import { audit, SMALL_PHONE } from './support/audit';
+import { test } from './support/demo';
+import { button, DESKTOP, expect, field, text } from './support/fixtures';
+import { walk } from './support/walk';
+import { ADMINISTRATOR, BOARD_MEMBER, wayIn, WIDE } from './support/walks';
 
-/** The demo's people and content, so that every screen is full. */
-const test = base.extend({
-  demo: [
-    async ({}, provide) => {
-      const server = await startTestServer({ webFolder });
-      await seedDemo(contextOf(server.runtime));
-      await server.db.updateTable('users').set({ locale: 'en' }).execute();
-      await provide(server);
-      await server.stop();
-    },
-    { scope: 'worker' },
-  ],
-  async visit({ demo, open }, provide) {
-    await provide(async (name, screen, viewport = PHONE) => {
-      const person = await demo.db
-        .selectFrom('users')
-        .select('id')
-        .where('email', '=', `${name}@example.dk`)
-        .executeTakeFirst();
-      const { id } = await demo.db
-        .selectFrom('properties')
-        .select('id')
-        .where('type', '=', 'coop')
-        .executeTakeFirst();
-      const storageState = await signedInState(demo, person);
-      return open(undefined, `${demo.url}/p/${id}/${screen}`, { storageState, viewport });
-    });
-  },
-});
+// One worker, so that the demo is made once.
+test.describe.configure({ mode: 'default', timeout: 300_000 });
 
-const CLOSE = 'close';
-const BACK = 'back';
-
-/** Who, the first screen, then what they press. Each screen and dialog on the way is audited. */
-const WALKS = [
-  [
-    'jonas',
-    'home',
-    /^More$/,
-    /^Sign out$/,
-    CLOSE,
-    /^Delete account$/,
-    CLOSE,
-    /^Profile/,
-    BACK,
-    /^Switch property$/,
-  ],
-  ['jonas', 'bookings', /^Show the month$/, /^Festlokale$/, /, Free$/, CLOSE, /^My bookings/, /^Cancel$/],
-  [
-    'jonas',
-    'invoices',
-    /^History/,
-    /^Export$/,
-    CLOSE,
-    /^Who approves$/,
-    BACK,
-    /^For me/,
-    /Hansen VVS/,
-    /Compare$/,
-    CLOSE,
-    /^Approve$/,
-    CLOSE,
-    /^Reject$/,
-  ],
-  [
-    'jonas',
-    'sign',
-    /^Check a copy$/,
-    CLOSE,
-    /Fuldmagt/,
-    /^Withdraw$/,
-    CLOSE,
-    BACK,
-    /Referat af bestyrelsesmøde/,
-    /^Decline$/,
-  ],
-  ['jonas', 'board', /^New post$/, BACK, /Nyt fra bestyrelsen/],
-  ['jonas', 'events', /Arbejdsdag/, BACK, /^Create event$/, /^Pick in the calendar/, CLOSE, /^Pick a time/],
-  [
-    'anne',
-    'documents',
-    /^Upload$/,
-    BACK,
-    /Referat af bestyrelsesmøde/,
-    /^Replace file$/,
-    CLOSE,
-    /^Send for signing$/,
-  ],
-  ['anne', 'resources', /Vaskemaskine 1/, /^Edit$/, BACK, /^Close for a period$/],
-  ['anne', 'invoices/new'],
-  ['anne', 'accounts', /^Edit accounts$/, /Vedligeholdelse/],
-  ['anne', 'members', /^Invite$/, /^Unit: /, CLOSE, BACK, /Grethe/, /^Remove from/],
-  ['anne', 'units', /^1A$/, CLOSE, /^Add units$/],
-  ['anne', 'settings', /^Create another/],
-  ['bent', 'contact', /Vandhanen i køkkenet/, /^Close request$/],
-  ['jonas', 'contact/write/caretaker'],
-];
-
-const WIDE_WALKS = [
-  ['jonas', 'home', /^Bookings$/, /^Invoices/, /Hansen VVS/, /^Sign\b/, /Referat af bestyrelsesmøde/],
-];
-
-function pressable(page, name) {
-  const [first, ...others] = ['button', 'link', 'radio', 'tab'].map((role) => page.getByRole(role, { name }));
-  return others.reduce((all, one) => all.or(one), first).first();
-}
-
-for (const [viewport, walks] of [
-  [PHONE, WALKS],
-  [DESKTOP, WIDE_WALKS],
+for (const [what, name, viewport, steps] of [
+  ['a board member’s screens and dialogs', 'jonas', SMALL_PHONE, BOARD_MEMBER],
+  ['an administrator’s screens and dialogs', 'anne', SMALL_PHONE, ADMINISTRATOR],
+  ['the wide layouts', 'jonas', DESKTOP, WIDE],
 ]) {
-  for (const [name, screen, ...steps] of walks) {
-    test(`no axe finding and nothing clipped from ${screen}, at ${viewport.width} px`, async ({ visit }) => {
-      test.slow();
-      const page = await visit(name, screen, viewport);
-      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-      const findings = [];
-      for (const step of [screen, ...steps]) {
-        if (step === CLOSE) await page.keyboard.press('Escape');
-        else if (step === BACK) await button(page, 'Back').click();
-        else {
-          if (step instanceof RegExp) await pressable(page, step).click();
-          await expect(page.getByRole('progressbar')).toHaveCount(0);
-          findings.push(
-            ...(await audit(page, { wide: viewport === DESKTOP })).map((finding) => `${step} ${finding}`),
-          );
-        }
-      }
-      expect(findings).toEqual([]);
-    });
-  }
+  test(`no axe finding and nothing clipped on ${what}`, async ({ visit }) => {
+    expect(await walk(await visit(name, viewport), steps, audit)).toEqual([]);
+  });
 }
 
 test('no axe finding and nothing clipped on the way in', async ({ server, open }) => {
-  const page = await open(undefined);
-  await field(page, 'Your e-mail').fill('newcomer@example.dk');
-  expect(await audit(page)).toEqual([]);
-  await button(page, 'Sign in').click();
-  await expect(field(page, 'Code')).toBeVisible();
-  expect(await audit(page)).toEqual([]);
-  await field(page, 'Code').fill(await server.lastCode('newcomer@example.dk'));
-  await button(page, 'Continue').click();
-  await field(page, 'Full name').fill('Ny Beboer');
-  expect(await audit(page)).toEqual([]);
-  await button(page, 'Continue').click();
+  const page = await open(undefined, '/', { viewport: SMALL_PHONE });
+  expect(await walk(page, wayIn(server, 'newcomer@example.dk'), audit)).toEqual([]);
   await expect(text(page, 'You are not yet linked')).toBeVisible();
-  expect(await audit(page)).toEqual([]);
 });
 
 /** Presses Tab until the target has the focus, then the key. */
@@ -175,7 +35,7 @@ async function tabTo(page, target, key = 'Enter') {
 }
 
 test('booking, approving and signing take the keyboard alone', async ({ visit }) => {
-  const page = await visit('ole', 'home', DESKTOP);
+  const page = await visit('ole', DESKTOP);
   const dialog = page.getByRole('dialog');
   const link = (name) => page.getByRole('link', { name });
 

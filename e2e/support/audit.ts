@@ -1,5 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { DESKTOP, PHONE } from './fixtures';
+
+export const SMALL_PHONE = { width: 320, height: PHONE.height };
 
 /** Runs in the page. Gives the texts that reach past the window or are cut off by a box around them. */
 function clippedTexts() {
@@ -41,50 +43,60 @@ function clippedTexts() {
   return clipped;
 }
 
-const settle = (page) =>
-  page.evaluate(() => new Promise((resolve) => setTimeout(() => requestAnimationFrame(resolve), 80)));
+/** Runs in the page. The screen under a dialog has had its own turn. */
+async function axeFindings(runOnly) {
+  const context = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+  const { violations } = await window.axe.run(context, {
+    runOnly,
+    resultTypes: ['violations'],
+    selectors: false,
+  });
+  return violations.map(
+    ({ id, nodes }) => `${id} ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`,
+  );
+}
+
+const drawn = (page) =>
+  page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
 
 /** Changes the language in place, as another tab would. */
-const speak = (page, locale) =>
+export const speak = (page, locale) =>
   page.evaluate((locale) => {
     const session = JSON.parse(localStorage.session ?? '{"state":{},"version":0}');
     localStorage.session = JSON.stringify({ ...session, state: { ...session.state, locale } });
     dispatchEvent(new StorageEvent('storage', { key: 'session' }));
   }, locale);
 
-async function axeFindings(page, label, rules?) {
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await (rules ? axe.withRules(rules) : axe).analyze();
-  return violations.map(
-    ({ id, nodes }) => `${label}: ${id} ${nodes[0].html.replace(/ class="[^"]*"/g, '').slice(0, 160)}`,
-  );
+async function resize(page, viewport, percent) {
+  await page.evaluate((percent) => {
+    document.documentElement.style.fontSize = `${percent}%`;
+    dispatchEvent(new Event('resize'));
+  }, percent);
+  await page.setViewportSize(viewport);
 }
 
-/** What is wrong with the page as it stands: axe in light and dark, and clipping when narrow or at 200% text. */
-export async function audit(page, { wide = false } = {}) {
-  await settle(page);
-  const findings = await axeFindings(page, 'light');
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await settle(page);
-  findings.push(...(await axeFindings(page, 'dark', ['color-contrast'])));
-  await page.emulateMedia({ colorScheme: 'light' });
-
-  for (const [width, text] of wide
-    ? [[DESKTOP.width, 200]]
-    : [
-        [320, 100],
-        [PHONE.width, 200],
-      ]) {
-    await page.setViewportSize({ width, height: PHONE.height });
-    await page.evaluate((size) => (document.documentElement.style.fontSize = `${size}%`), text);
-    for (const locale of ['da', 'en']) {
-      await speak(page, locale);
-      await settle(page);
-      const clipped = await page.evaluate(clippedTexts);
-      if (clipped.length > 0)
-        findings.push(`clipped at ${width} px, ${text}%, ${locale}: ${clipped.slice(0, 6).join(' | ')}`);
-    }
+/** What is wrong with the page as it stands: axe in light and dark, and clipping as it is and at 200% text. */
+export async function audit(page) {
+  const viewport = page.viewportSize();
+  const findings = [];
+  async function check(label, find, input?) {
+    await drawn(page);
+    findings.push(...(await page.evaluate(find, input)).slice(0, 4).map((finding) => `${label}: ${finding}`));
   }
-  await page.evaluate(() => (document.documentElement.style.fontSize = ''));
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+
+  await check('light', axeFindings);
+  await check('clipped in English', clippedTexts);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await speak(page, 'da');
+  await check('dark', axeFindings, ['color-contrast']);
+  await check('clipped in Danish', clippedTexts);
+  await resize(page, viewport.width === DESKTOP.width ? DESKTOP : PHONE, 200);
+  await check('clipped in Danish at 200%', clippedTexts);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await speak(page, 'en');
+  await check('clipped in English at 200%', clippedTexts);
+  await resize(page, viewport, 100);
+  await drawn(page);
   return findings;
 }

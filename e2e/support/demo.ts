@@ -1,0 +1,36 @@
+import { contextOf } from '../../backend/core/context';
+import { seedDemo } from '../../backend/demo';
+import { startTestServer } from '../../backend/test/support/server';
+import { MONDAY, openAt } from './bookings';
+import { test as base, webFolder } from './fixtures';
+
+/** Tests on the demo's people and content, so that every screen is full. */
+export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await startTestServer({ webFolder });
+      server.clock.set(MONDAY);
+      await seedDemo(contextOf(server.runtime));
+      await server.db.updateTable('users').set({ locale: 'en' }).execute();
+      await server.db
+        .updateTable('documents')
+        .set({ staff_only: true })
+        .where('title', '=', 'Andelsbevis')
+        .execute();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  /** `visit(name, viewport)` opens Home in the co-op as one of the demo's people. */
+  async visit({ server, open }, provide) {
+    server.clock.set(MONDAY);
+    const idIn = (table, column, value) =>
+      server.db.selectFrom(table).select('id').where(column, '=', value).executeTakeFirstOrThrow();
+    const { id } = await idIn('properties', 'type', 'coop');
+    await provide(async (name, viewport) =>
+      openAt(server, open, await idIn('users', 'email', `${name}@example.dk`), `/p/${id}/home`, { viewport }),
+    );
+  },
+});
