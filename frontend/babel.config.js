@@ -1,4 +1,7 @@
 module.exports = (api) => {
-  api.cache(true);
-  return { presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'] };
+  // The web has a JSX runtime of its own: see metro.config.js.
+  const web = api.caller((caller) => caller?.platform === 'web');
+  return {
+    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], ...(web ? [] : ['nativewind/babel'])],
+  };
 };
