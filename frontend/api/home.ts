@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { Home } from '@resident/contract/schemas';
 import { useQuery } from '@tanstack/react-query';
+import { useInView } from '@/lib/in-view';
 import type { Place } from '@/lib/property';
 import { get, keyOf } from './use-read';
 
@@ -9,6 +9,6 @@ export function useHome({ id, path }: Place) {
   return useQuery({
     queryKey: keyOf(id, `${path}/home`),
     queryFn: ({ signal }) => get<Home>(`${path}/home`, undefined, signal),
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
   });
 }

@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { List } from '@resident/contract/schemas';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { useInView } from '@/lib/in-view';
 import { useProperty } from '@/lib/property';
 import { client } from './client';
 
@@ -27,7 +27,7 @@ function useSharedOptions({ enabled, refetchInterval, search }: ReadOptions) {
   return {
     enabled,
     refetchInterval,
-    subscribed: useIsFocused(),
+    subscribed: useInView(),
     ...(search && { placeholderData: keepPreviousData, gcTime: 60_000, meta: { unsaved: true } }),
   };
 }

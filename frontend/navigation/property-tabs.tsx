@@ -6,6 +6,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '@/components/ui/toast';
 import { cn } from '@/lib/cn';
+import { inViewLayout } from '@/lib/in-view';
 import { PropertyContext, useProperty, type Place } from '@/lib/property';
 import { useIsWide } from '@/lib/theme';
 import { SectionsContext, type Section } from './section';
@@ -25,11 +26,11 @@ function SectionStack({ section }: { section: Section }) {
   const hidden = !useIsFocused() && Platform.OS === 'web';
   return (
     <View className={cn('flex-1', hidden && 'web:invisible')} style={{ paddingBottom }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={inViewLayout}>
         {Object.entries(section.screens)
           .filter(([, screen]) => can(screen.can ?? 'take_part'))
-          .map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          .map(([name, { getComponent }]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
       </Stack.Navigator>
     </View>

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKnownMe } from '@/api/me';
 import { Spinner } from '@/components/ui/loaded';
+import { inViewLayout } from '@/lib/in-view';
 import { placesOf, type Place } from '@/lib/property';
 import { useColors } from '@/lib/theme';
 import { PickerScreen } from '@/screens/properties/picker-screen';
@@ -53,9 +54,10 @@ export function RootStack({ places }: { places: Place[] }) {
       <Stack.Navigator
         initialRouteName={first ? 'Property' : 'Properties'}
         screenOptions={{ headerShown: false }}
+        screenLayout={inViewLayout}
       >
-        <Stack.Screen name="Properties" component={PickerScreen} />
-        <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="Properties" getComponent={() => PickerScreen} />
+        <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
         <Stack.Screen name="Property" component={OpenProperty} initialParams={{ propertyId: first?.id }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -14,7 +14,8 @@ export type ScreenName = keyof Screens;
 export interface ScreenEntry {
   /** Under `/p/<property id>/`. */
   path: string;
-  component: ComponentType;
+  /** A function, so that on the web a screen's modules run only when it is first opened. */
+  getComponent(): ComponentType;
   can?: Permission;
 }
 

@@ -16,8 +16,12 @@ export const accounts: Section = {
   icon: 'bar-chart-2',
   can: 'view_accounts',
   screens: {
-    Accounts: { path: 'accounts/:year?', component: AccountsScreen },
-    AnnualReport: { path: 'accounts/:year/report', component: AnnualReportScreen },
-    EditAccounts: { path: 'accounts/:year/edit', component: EditAccountsScreen, can: 'edit_accounts' },
+    Accounts: { path: 'accounts/:year?', getComponent: () => AccountsScreen },
+    AnnualReport: { path: 'accounts/:year/report', getComponent: () => AnnualReportScreen },
+    EditAccounts: {
+      path: 'accounts/:year/edit',
+      getComponent: () => EditAccountsScreen,
+      can: 'edit_accounts',
+    },
   },
 };

@@ -13,7 +13,7 @@ export const board: Section = {
   name: 'board',
   icon: 'message-square',
   screens: {
-    Board: { path: 'board/:id?', component: BoardScreen },
-    NewPost: { path: 'board/new', component: NewPostScreen },
+    Board: { path: 'board/:id?', getComponent: () => BoardScreen },
+    NewPost: { path: 'board/new', getComponent: () => NewPostScreen },
   },
 };

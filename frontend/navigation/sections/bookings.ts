@@ -21,11 +21,19 @@ export const bookings: Section = {
   name: 'bookings',
   icon: 'clock',
   screens: {
-    Bookings: { path: 'bookings/:view?', component: BookingsScreen },
-    Resources: { path: 'resources', component: ResourcesScreen, can: 'oversee_bookings' },
-    NewResource: { path: 'resources/new', component: NewResourceScreen, can: 'manage_bookings' },
-    Resource: { path: 'resources/:id', component: ResourceScreen, can: 'oversee_bookings' },
-    EditResource: { path: 'resources/:id/edit', component: EditResourceScreen, can: 'manage_bookings' },
-    CloseResource: { path: 'resources/:id/close', component: CloseResourceScreen, can: 'oversee_bookings' },
+    Bookings: { path: 'bookings/:view?', getComponent: () => BookingsScreen },
+    Resources: { path: 'resources', getComponent: () => ResourcesScreen, can: 'oversee_bookings' },
+    NewResource: { path: 'resources/new', getComponent: () => NewResourceScreen, can: 'manage_bookings' },
+    Resource: { path: 'resources/:id', getComponent: () => ResourceScreen, can: 'oversee_bookings' },
+    EditResource: {
+      path: 'resources/:id/edit',
+      getComponent: () => EditResourceScreen,
+      can: 'manage_bookings',
+    },
+    CloseResource: {
+      path: 'resources/:id/close',
+      getComponent: () => CloseResourceScreen,
+      can: 'oversee_bookings',
+    },
   },
 };

@@ -13,7 +13,7 @@ export const contact: Section = {
   name: 'contact',
   icon: 'mail',
   screens: {
-    Contact: { path: 'contact/:id?', component: ContactScreen },
-    NewContactRequest: { path: 'contact/write/:to', component: NewContactRequestScreen },
+    Contact: { path: 'contact/:id?', getComponent: () => ContactScreen },
+    NewContactRequest: { path: 'contact/write/:to', getComponent: () => NewContactRequestScreen },
   },
 };

@@ -13,7 +13,7 @@ export const documents: Section = {
   name: 'documents',
   icon: 'folder',
   screens: {
-    Documents: { path: 'documents/:id?', component: DocumentsScreen },
-    NewDocument: { path: 'documents/new', component: NewDocumentScreen, can: 'manage_documents' },
+    Documents: { path: 'documents/:id?', getComponent: () => DocumentsScreen },
+    NewDocument: { path: 'documents/new', getComponent: () => NewDocumentScreen, can: 'manage_documents' },
   },
 };

@@ -13,7 +13,7 @@ export const events: Section = {
   name: 'events',
   icon: 'calendar',
   screens: {
-    Events: { path: 'events/:id?', component: EventsScreen },
-    NewEvent: { path: 'events/new', component: NewEventScreen },
+    Events: { path: 'events/:id?', getComponent: () => EventsScreen },
+    NewEvent: { path: 'events/new', getComponent: () => NewEventScreen },
   },
 };

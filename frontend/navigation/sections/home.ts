@@ -4,5 +4,5 @@ import type { Section } from '../section';
 export const home: Section = {
   name: 'home',
   icon: 'home',
-  screens: { Home: { path: 'home', component: HomeScreen } },
+  screens: { Home: { path: 'home', getComponent: () => HomeScreen } },
 };

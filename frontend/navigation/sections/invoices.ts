@@ -17,8 +17,8 @@ export const invoices: Section = {
   icon: 'file-text',
   can: 'view_invoices',
   screens: {
-    Invoices: { path: 'invoices/:id?', component: InvoicesScreen },
-    NewInvoice: { path: 'invoices/new', component: NewInvoiceScreen, can: 'enter_invoices' },
-    Governance: { path: 'invoices/board', component: GovernanceScreen },
+    Invoices: { path: 'invoices/:id?', getComponent: () => InvoicesScreen },
+    NewInvoice: { path: 'invoices/new', getComponent: () => NewInvoiceScreen, can: 'enter_invoices' },
+    Governance: { path: 'invoices/board', getComponent: () => GovernanceScreen },
   },
 };

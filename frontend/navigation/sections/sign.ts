@@ -14,7 +14,7 @@ export const sign: Section = {
   name: 'sign',
   icon: 'edit-3',
   screens: {
-    Sign: { path: 'sign/:id?', component: SignScreen },
-    SendForSigning: { path: 'sign/new', component: SendScreen, can: 'send_for_signing' },
+    Sign: { path: 'sign/:id?', getComponent: () => SignScreen },
+    SendForSigning: { path: 'sign/new', getComponent: () => SendScreen, can: 'send_for_signing' },
   },
 };
