@@ -14,7 +14,7 @@ export const DAY = 24 * HOUR;
 
 export type Moment = Date | string | number;
 
-const hourInZone = new Intl.DateTimeFormat('en-GB', { timeZone: ZONE, hour: '2-digit', hourCycle: 'h23' });
+let hourInZone: Intl.DateTimeFormat | undefined;
 const offsets = new Map<number, number>();
 
 /** Denmark's clock is whole hours ahead of UTC and changes on the hour, so one look-up serves an hour. */
@@ -22,6 +22,7 @@ function offsetAt(ms: number): number {
   const hour = Math.floor(ms / HOUR);
   let offset = offsets.get(hour);
   if (offset === undefined) {
+    hourInZone ??= new Intl.DateTimeFormat('en-GB', { timeZone: ZONE, hour: '2-digit', hourCycle: 'h23' });
     offset = ((parseInt(hourInZone.format(hour * HOUR), 10) - (hour % 24) + 24) % 24) * HOUR;
     if (offsets.size > 50_000) offsets.clear();
     offsets.set(hour, offset);

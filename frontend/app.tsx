@@ -43,7 +43,6 @@ export function App() {
           <View className="flex-1 justify-center bg-page">
             <CrashBoundary>
               <Suspense fallback={<Spinner />}>
-                {!launched && signInId && <Spinner />}
                 {launched && (signInId ? <SignedIn key={signInId} signInId={signInId} /> : <SignedOut />)}
               </Suspense>
             </CrashBoundary>

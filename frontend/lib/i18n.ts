@@ -1,9 +1,9 @@
 import { pickLocale, type Locale } from '@resident/contract/locale';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { initReactI18next } from 'react-i18next';
 import { textsIn, type Texts } from '@/locales';
+import { device } from './platform/device';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,8 +12,7 @@ declare module 'i18next' {
   }
 }
 
-export const deviceLocale = (): Locale =>
-  pickLocale(getLocales().map(({ languageTag }) => languageTag)) ?? 'en';
+export const deviceLocale = (): Locale => pickLocale(device.languages()) ?? 'en';
 
 export const i18n = createInstance();
 

@@ -1,6 +1,6 @@
-import { reloadAppAsync } from 'expo';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { device } from '@/lib/platform/device';
 import { useUpdate } from '@/store/update';
 import { Button } from './button';
 import { Text } from './text';
@@ -13,7 +13,7 @@ export function UpdateBanner() {
       <Text variant="label" className="shrink">
         {t('newVersion')}
       </Text>
-      <Button small variant="ghost" label={t('update')} onPress={() => void reloadAppAsync()} />
+      <Button small variant="ghost" label={t('update')} onPress={device.restart} />
     </View>
   );
 }

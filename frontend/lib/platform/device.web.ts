@@ -1,4 +1,5 @@
-import { addInter } from './inter.web';
+import { readyDates } from './dates.web';
+import { addFonts } from './fonts.web';
 import { keepForOffline } from './service-worker.web';
 import type { Device } from './twins';
 
@@ -6,8 +7,13 @@ export const device: Device = {
   fixedServer: location.origin,
   // `crypto.randomUUID` is missing on plain http.
   newKey: () => Array.from(crypto.getRandomValues(new Uint32Array(4)), (part) => part.toString(36)).join('-'),
-  prepare: addInter,
+  languages: () => navigator.languages,
+  prepare() {
+    readyDates();
+    addFonts();
+  },
   keepForOffline,
+  restart: () => location.reload(),
   announceLanguage(locale) {
     document.documentElement.lang = locale;
   },

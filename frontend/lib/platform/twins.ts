@@ -13,10 +13,14 @@ export interface Device {
   fixedServer: string | undefined;
   /** A random value that nobody can guess. */
   newKey(): string;
+  /** The user's languages as tags, the preferred first. */
+  languages(): readonly string[];
   /** Readies the platform, once at launch. */
   prepare(): void;
   /** Saves the app itself for offline use, where it is not installed already. */
   keepForOffline(onNewVersion: () => void): void;
+  /** Starts the app afresh. */
+  restart(): void;
   announceLanguage(locale: string): void;
   /** Drops the address that the app was opened at. */
   forgetAddress(): void;

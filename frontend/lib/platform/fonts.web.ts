@@ -1,3 +1,4 @@
+import feather from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Feather.ttf';
 import latin400 from '@fontsource/inter/files/inter-latin-400-normal.woff2';
 import latin600 from '@fontsource/inter/files/inter-latin-600-normal.woff2';
 import latin700 from '@fontsource/inter/files/inter-latin-700-normal.woff2';
@@ -16,9 +17,18 @@ const FACES = [
   [extended600, '700', EXTENDED],
 ] as const;
 
-/** The browser fetches a face only when some text needs it. */
-export function addInter(): void {
+function add(face: FontFace, atOnce: boolean): void {
+  document.fonts.add(face);
+  if (atOnce) face.load().catch(() => undefined);
+}
+
+/** The faces that every screen needs are fetched at once, and the others when some text needs them. */
+export function addFonts(): void {
+  add(new FontFace('Feather', `url("${feather}")`, { display: 'block' }), true);
   for (const [file, weight, unicodeRange] of FACES) {
-    document.fonts.add(new FontFace('Inter', `url("${file}")`, { weight, unicodeRange, display: 'swap' }));
+    add(
+      new FontFace('Inter', `url("${file}")`, { weight, unicodeRange, display: 'swap' }),
+      unicodeRange === LATIN,
+    );
   }
 }
