@@ -5,7 +5,7 @@ import { MINUTE } from '@resident/contract/time';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Runtime } from './core/context';
 import { answerFailure } from './core/http/failures';
-import { documentRoutes } from './core/http/openapi';
+import { documentRoutes, NO_COMPILERS } from './core/http/openapi';
 import { createRateLimiter } from './core/http/rate-limit';
 import type { Route } from './core/http/route';
 import { addSecurityHeaders } from './core/http/security-headers';
@@ -22,6 +22,7 @@ export async function buildApp(
     bodyLimit: MAX_BODY_BYTES,
     // Only the nearest hop: a client can write anything into the rest of X-Forwarded-For.
     trustProxy: runtime.config.trustProxy && ((_address: string, hop: number) => hop === 0),
+    schemaController: NO_COMPILERS,
     frameworkErrors: answerFailure,
     connectionTimeout: MINUTE,
     requestTimeout: 30 * MINUTE,

@@ -5,6 +5,12 @@ import { whenStale } from './when-stale.mjs';
 
 const manifest = JSON.parse(fs.readFileSync(path.join(root, 'package.json'), 'utf8'));
 
+function removeLastBuild() {
+  const folder = path.join(root, 'dist');
+  for (const name of fs.existsSync(folder) ? fs.readdirSync(folder) : [])
+    if (name.startsWith('part-')) fs.rmSync(path.join(folder, name));
+}
+
 /** The server, and its process for PDFs. Only the root's dependencies, which carry binaries or data, stay outside. */
 export const buildServer = () =>
   whenStale(
@@ -15,11 +21,15 @@ export const buildServer = () =>
     async () => {
       console.log('Building the server.');
       const { build } = await import('esbuild');
+      removeLastBuild();
       await build({
         absWorkingDir: root,
         entryPoints: { main: 'backend/main.ts', 'pdf-process': 'backend/services/signatures/pdf/tasks.ts' },
         outdir: 'dist',
         bundle: true,
+        // What is imported lazily gets a file of its own, and costs no memory until then.
+        splitting: true,
+        chunkNames: 'part-[hash]',
         platform: 'node',
         format: 'esm',
         target: 'node20',

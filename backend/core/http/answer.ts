@@ -1,6 +1,8 @@
+import { Readable } from 'node:stream';
 import { oneLine } from '@resident/contract/text';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
+import { noteSpent } from '../memory';
 import { Download, RawJson, type Route } from './route';
 
 /** A handler's result as JSON text, a download, or null for no content. */
@@ -27,5 +29,7 @@ export function send(reply: FastifyReply, route: Route, answer: Download | strin
   }
   const { name, type, body, size } = answer.file;
   if (size !== undefined) reply.header('content-length', size);
+  // Paused, since a listener alone would start the flow before anyone receives it.
+  if (body instanceof Readable) body.pause().on('data', noteSpent);
   return reply.type(type).header('content-disposition', attachment(name)).send(body);
 }

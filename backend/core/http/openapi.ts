@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { errorBody } from '@resident/contract/schemas';
-import type { FastifyInstance, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifySchema, FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import type { Route } from './route';
@@ -29,10 +29,15 @@ export function describeRoute(route: Route): FastifySchema {
   };
 }
 
-/** Fastify gets the schemas to document them only: `serveRoute` checks input after access, in the caller's language. */
+/**
+ * Fastify gets the schemas to document them only: `serveRoute` checks input after access, in the caller's language.
+ * Given these at its creation, it never loads compilers of its own.
+ */
+export const NO_COMPILERS = {
+  compilersFactory: { buildValidator: () => () => () => true, buildSerializer: () => () => JSON.stringify },
+} as unknown as FastifyServerOptions['schemaController'];
+
 export async function documentRoutes(app: FastifyInstance, version: string): Promise<void> {
-  app.setValidatorCompiler(() => () => true);
-  app.setSerializerCompiler(() => JSON.stringify);
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -3,6 +3,7 @@ import { MAX_FILE_BYTES } from '@resident/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import type { UserCall } from '../../core/context';
 import { invalid, Refusal, systemCode } from '../../core/errors';
+import { noteSpent } from '../../core/memory';
 import { receiveFile, type Upload } from './store-file';
 
 /** Room for the multipart framing around the largest file. */
@@ -38,6 +39,7 @@ export async function receiveUpload(call: UserCall, request: FastifyRequest): Pr
         size += chunk.length;
         if (size > MAX_FILE_BYTES) break;
         yield chunk;
+        noteSpent(chunk);
       }
     } catch (error) {
       throw invalid('file', systemCode(error) === 'ECONNRESET' ? 'file_unavailable' : 'malformed');

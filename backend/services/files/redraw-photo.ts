@@ -1,27 +1,34 @@
 import { once } from 'node:events';
+import fs from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { MAX_IMAGE_PIXELS, type FileType } from '@resident/contract/limits';
 import sharp, { type Metadata } from 'sharp';
 import { runApart } from '../../core/apart';
 import { Refusal } from '../../core/errors';
 import type { FileStore, Incoming } from '../../core/file-store';
+import { inTurn } from '../../core/turns';
 
 sharp.cache(false);
 
-/** Most photos pass through a few lines at a time. One that must be turned is held whole, so it is shrunk first. */
+/** Most photos pass through a few lines at a time. One that must be turned is laid out whole on disk, so it is shrunk first. */
 const LONGEST_TURNED_EDGE = 4_096;
 /** A progressive JPEG or an interlaced PNG is held whole before anything can be done to it. */
 const MOST_PROGRESSIVE_PIXELS = 25_000_000;
 const LONGEST_EDGE = 20_000;
 
-/** Prints why it failed, if it did. */
-const REDRAW = `(sharp, { location, target, png, edge }) => {
+/** Prints why it failed, if it did. From a file of `tiles`, a photo is turned without being held in memory. */
+const REDRAW = `(sharp, { location, target, png, edge, tiles, orientation }) => (async () => {
   sharp.cache(false);
   sharp.concurrency(1);
-  const photo = sharp(location, { failOn: 'truncated' }).autoOrient();
+  let photo = sharp(location, { failOn: 'truncated' });
   if (edge) photo.resize(edge, edge, { fit: 'inside', withoutEnlargement: true });
-  (png ? photo.png() : photo.jpeg({ quality: 88, optimiseCoding: false })).toFile(target).catch(console.log);
-}`;
+  if (orientation > 1) {
+    await photo.withMetadata({ orientation })
+      .tiff({ compression: 'none', tile: true, tileWidth: 128, tileHeight: 128 }).toFile(tiles);
+    photo = sharp(tiles, { sequentialRead: false, ignoreIcc: true, failOn: 'error' }).autoOrient();
+  }
+  await (png ? photo.png() : photo.jpeg({ quality: 88, optimiseCoding: false })).toFile(target);
+})().catch(console.log)`;
 
 /** Reads the header only, so a refusal is quick. */
 async function inspect(location: string): Promise<Metadata> {
@@ -37,9 +44,6 @@ async function inspect(location: string): Promise<Metadata> {
   return found;
 }
 
-/** Photos are decoded one at a time, which bounds memory. */
-let lastPhoto: Promise<unknown> = Promise.resolve();
-
 /** Writes a photo again, upright and without its metadata, which may hold where it was taken. */
 export async function redrawPhoto(
   files: FileStore,
@@ -50,12 +54,12 @@ export async function redrawPhoto(
   const { orientation = 1 } = await inspect(location);
   const edge = longestEdge ?? (orientation > 1 ? LONGEST_TURNED_EDGE : undefined);
   const redraw = async (target: string): Promise<void> => {
-    const drawer = runApart('sharp', REDRAW, { location, target, png: type === 'image/png', edge });
+    const [png, tiles] = [type === 'image/png', `${target}.tiles`];
+    const drawer = runApart('sharp', REDRAW, { location, target, png, edge, tiles, orientation });
     const [failure, [exitCode]] = await Promise.all([text(drawer.stdout), once(drawer, 'close')]);
+    await fs.rm(tiles, { force: true });
     if (/No space left/.test(failure)) throw new Refusal('disk_full');
     if (failure || exitCode !== 0) throw new Refusal('unsupported_type');
   };
-  const result = lastPhoto.then(() => files.receiveFrom(redraw));
-  lastPhoto = result.catch(() => undefined);
-  return result;
+  return inTurn('slow', () => files.receiveFrom(redraw));
 }

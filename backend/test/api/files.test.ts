@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import { MAX_FILE_BYTES } from '@resident/contract/limits';
 import { DAY } from '@resident/contract/time';
@@ -55,6 +55,25 @@ test('a photo is turned upright and loses its location', async () => {
   const { width, height, exif } = await sharp(await resident.ok.get(`/files/${stored.file_path}`)).metadata();
   expect({ width, height, exif }).toEqual({ width: 60, height: 80, exif: undefined });
 });
+
+test.each([2, 3, 4, 5, 6, 7, 8])(
+  'a picture of orientation %i is turned with every pixel in place',
+  async (orientation) => {
+    const raw = { width: 300, height: 170, channels: 4 };
+    const noise = sharp(randomBytes(raw.width * raw.height * raw.channels), { raw });
+    const given = await noise.withMetadata({ orientation }).png().toBuffer();
+    const { file_path } = await resident.ok.upload(given);
+    const stored = await resident.ok.get(`/files/${file_path}`);
+    const [got, wanted] = await Promise.all(
+      [sharp(stored), sharp(given).autoOrient()].map((image) => image.raw().toBuffer()),
+    );
+    expect(got.equals(wanted)).toBe(true);
+    expect(
+      Object.keys(await sharp(stored).metadata()).filter((key) => /^(exif|icc|xmp|orientation)$/.test(key)),
+    ).toEqual([]);
+    expect(fs.readdirSync(server.runtime.files.locate('incoming'))).toEqual([]);
+  },
+);
 
 test('an unattached upload is its uploader’s alone, and is swept after a day', async () => {
   const { file_path } = await resident.ok.upload(await makePdf());

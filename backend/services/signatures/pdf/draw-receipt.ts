@@ -6,7 +6,7 @@ import { saveAroundOriginal } from './attach-original';
 import { Sheet, type Part } from './sheet';
 import { WORDING } from './wording';
 
-interface Receipt {
+export interface Receipt {
   request: SignatureRequestDetail;
   propertyName: string;
   locale: Locale;

@@ -3,10 +3,14 @@
  * the libraries take memory that a process never gives back.
  */
 import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { SECOND } from '@resident/contract/time';
-import type { Answer, Tasks } from './tasks';
+import { inTurn, type Urgency } from '../../../core/turns';
+import type { Answer, Question, Tasks } from './tasks';
 
 const LONGEST_TASK = 10 * SECOND;
+/** Work that nobody has asked for gives up early, and leaves the server within its usual memory. */
+const mostMemoryFor = (urgency: Urgency): number => (urgency === 'unhurried' ? 115 : 300) * 1_048_576;
 /** The process waits this long for another task. */
 const LINGER = 15 * SECOND;
 
@@ -15,7 +19,6 @@ export class TaskStopped extends Error {}
 
 let child: ChildProcess | undefined;
 let timer: NodeJS.Timeout | undefined;
-let lastTask: Promise<unknown> = Promise.resolve();
 
 function start(): ChildProcess {
   const started = fork(new URL('pdf-process.js', import.meta.url), {
@@ -30,15 +33,19 @@ function start(): ChildProcess {
   return started;
 }
 
-function stopAfter(ms: number): NodeJS.Timeout {
-  clearTimeout(timer);
-  return (timer = setTimeout(() => {
-    child?.kill('SIGKILL');
-    child = undefined;
-  }, ms));
+async function stop(): Promise<void> {
+  const leaving = child;
+  child = undefined;
+  leaving?.ref();
+  if (leaving?.kill('SIGKILL')) await once(leaving, 'exit');
 }
 
-function ask(name: keyof Tasks, input: unknown): Promise<unknown> {
+function stopAfter(ms: number): NodeJS.Timeout {
+  clearTimeout(timer);
+  return (timer = setTimeout(() => void stop(), ms));
+}
+
+function ask(question: Question): Promise<unknown> {
   const working = (child ??= start());
   stopAfter(LONGEST_TASK);
   return new Promise((resolve, reject) => {
@@ -50,13 +57,15 @@ function ask(name: keyof Tasks, input: unknown): Promise<unknown> {
     };
     const onExit = (code: number | null): void =>
       reject(code === null ? new TaskStopped() : new Error('The PDF process could not run'));
-    working.once('message', onAnswer).once('exit', onExit).once('error', reject).send({ name, input });
+    working.once('message', onAnswer).once('exit', onExit).once('error', reject).send(question);
   });
 }
 
-/** Tasks run one at a time. */
-export function runPdfTask<Name extends keyof Tasks>(name: Name, input: Parameters<Tasks[Name]>[0]) {
-  const result = lastTask.then(() => ask(name, input));
-  lastTask = result.catch(() => undefined);
-  return result as ReturnType<Tasks[Name]>;
-}
+export const runPdfTask = <Name extends keyof Tasks>(
+  name: Name,
+  input: Parameters<Tasks[Name]>[0],
+  urgency: Urgency = 'quick',
+) =>
+  inTurn(urgency, () => ask({ name, input, mostMemory: mostMemoryFor(urgency) }), stop) as ReturnType<
+    Tasks[Name]
+  >;
