@@ -1,6 +1,7 @@
 /** Moving files to and from the server. A large one may take minutes, so only standing still times out. */
 import { MAX_FILE_BYTES } from '@resident/contract/limits';
 import type { StoredFile } from '@resident/contract/schemas';
+import { MINUTE } from '@resident/contract/time';
 import type { AxiosProgressEvent, AxiosRequestConfig } from 'axios';
 import { Failure } from '@/lib/failure';
 import { deviceFiles } from '@/lib/files/device-files';
@@ -12,13 +13,20 @@ interface Watch {
   signal?: AbortSignal;
 }
 
-async function transfer<Data>(request: AxiosRequestConfig, { onProgress, signal }: Watch) {
+/** The server redraws photos one at a time, so one that has been sent whole may wait for its turn. */
+const PHOTO_WAIT_MS = MINUTE;
+
+async function transfer<Data>(
+  request: AxiosRequestConfig,
+  { onProgress, signal }: Watch,
+  lastWait = TIMEOUT_MS,
+) {
   const stop = new AbortController();
   const abort = () => stop.abort();
   let timer = setTimeout(abort, TIMEOUT_MS);
   function moved({ progress }: AxiosProgressEvent): void {
     clearTimeout(timer);
-    timer = setTimeout(abort, TIMEOUT_MS);
+    timer = setTimeout(abort, progress === 1 ? lastWait : TIMEOUT_MS);
     if (progress !== undefined) onProgress?.(progress);
   }
   if (signal?.aborted) abort();
@@ -40,7 +48,8 @@ export async function upload(file: LocalFile, watch: Watch = {}): Promise<Stored
   const data = new FormData();
   data.append('file', deviceFiles.formPart(file));
   const headers = { 'Content-Type': 'multipart/form-data' };
-  return (await transfer<StoredFile>({ method: 'POST', url: '/files', data, headers }, watch)).data;
+  const lastWait = file.type.startsWith('image/') ? PHOTO_WAIT_MS : TIMEOUT_MS;
+  return (await transfer<StoredFile>({ method: 'POST', url: '/files', data, headers }, watch, lastWait)).data;
 }
 
 function nameIn(disposition: string): string {
