@@ -1,6 +1,5 @@
 /** Every property has these. They are stored under these names, and the app translates them. */
 export const STANDARD_FOLDERS = ['Bylaws', 'Minutes', 'Budgets'] as const;
-export type StandardFolder = (typeof STANDARD_FOLDERS)[number];
 
 /** `mine` is the unit documents that the caller may see: for staff, those of every unit. */
 export const DOCUMENT_SCOPES = ['mine', 'property'] as const;

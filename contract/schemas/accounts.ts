@@ -3,7 +3,7 @@ import { LINE_KINDS, MAX_ACCOUNT_LINES } from '../accounts';
 import { MAX_ORE } from '../money';
 import { filePath, id, line, out, year } from './common';
 
-export const accountLine = z.object({
+const accountLine = z.object({
   id: out.id,
   property_id: out.id,
   fiscal_year: z.number(),

@@ -25,7 +25,7 @@ export const contactRequest = z.object({
 });
 export type ContactRequest = z.infer<typeof contactRequest>;
 
-export const contactMessage = z.object({
+const contactMessage = z.object({
   id: out.id,
   request_id: out.id,
   author_id: out.id,
@@ -34,7 +34,6 @@ export const contactMessage = z.object({
   photo_path: z.string().nullable(),
   created_at: out.instant,
 });
-export type ContactMessage = z.infer<typeof contactMessage>;
 
 export const contactThread = contactRequest.extend({
   messages: z.array(contactMessage),

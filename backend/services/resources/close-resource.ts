@@ -6,7 +6,7 @@ import { cancelWhere } from '../bookings/cancel-booking';
 import { closureLetters, tellHolders } from '../bookings/notices';
 import { lockResource } from './find-resources';
 
-export const MAX_CLOSURES = 100;
+const MAX_CLOSURES = 100;
 
 /** Cancels the unfinished bookings that the period touches, and tells those who held them. */
 export async function closeResource(call: MemberCall, id: string, period: NewClosure): Promise<Closure> {
