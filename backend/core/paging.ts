@@ -1,10 +1,14 @@
 import { PAGE_SIZE } from '@resident/contract/limits';
 import type { List } from '@resident/contract/schemas';
+import { sql } from 'kysely';
 import type { z } from 'zod';
 import { invalid } from './errors';
 
-/** Ask for this many rows: the extra one tells whether another page follows. */
-export const PAGE_LIMIT = PAGE_SIZE + 1;
+/**
+ * Ask for this many rows: the extra one tells whether another page follows. A literal, since a statement with its
+ * limit as a parameter is planned afresh at every call once its table is large.
+ */
+export const PAGE_LIMIT = sql.lit(PAGE_SIZE + 1);
 
 /** A page whose cursor holds the sort key of its last row. */
 export function page<Row>(rows: Row[], sortKey: (row: Row) => unknown[]): List<Row> {

@@ -18,13 +18,16 @@ export const nameOf = (userColumn: string, propertyId: string): RawBuilder<strin
     where held.user_id = person.id and held.property_id = ${propertyId} and held.status = 'active'))`;
 
 /** The active members who hold a role or live in a unit, each once. */
-export function peopleIn({ db }: Context, propertyId: string, filter: { role?: Role; unit_id?: string }) {
+export function peopleIn({ db }: Context, propertyId: string, filter: { role: Role } | { unit_id: string }) {
   return db
     .selectFrom('memberships')
     .innerJoin('users', 'users.id', 'memberships.user_id')
     .select(['users.id', 'display_name', 'email', 'phone'])
     .distinct()
-    .where((eb) => eb.and({ ...filter, property_id: propertyId }))
+    .where('property_id', '=', propertyId)
+    .where((eb) =>
+      'role' in filter ? eb('role', '=', sql.lit(filter.role)) : eb('unit_id', '=', filter.unit_id),
+    )
     .where('status', '=', sql.lit('active'))
     .execute();
 }

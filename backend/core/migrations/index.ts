@@ -11,6 +11,7 @@ import posts from './0007-posts';
 import events from './0008-events';
 import contact from './0009-contact';
 import accounts from './0010-accounts';
+import searchAndChecks from './0011-search-and-checks';
 
 /** A released script never changes; add a new one. */
 const SCRIPTS: Record<string, string> = {
@@ -24,6 +25,7 @@ const SCRIPTS: Record<string, string> = {
   '0008-events': events,
   '0009-contact': contact,
   '0010-accounts': accounts,
+  '0011-search-and-checks': searchAndChecks,
 };
 
 const migrations = Object.fromEntries(

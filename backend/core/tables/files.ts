@@ -3,6 +3,9 @@ import type { Instant } from './columns';
 
 export type FilePurpose = 'invoice' | 'document' | 'post' | 'contact' | 'report';
 
+/** `undecided` when the check was cut short, or the file was not whole: the next sender has it checked again. */
+export type PdfCheck = 'readable' | 'pdf_locked' | 'pdf_unreadable' | 'undecided';
+
 export interface FileTables {
   files: {
     path: string;
@@ -16,5 +19,7 @@ export interface FileTables {
     /** Null until the upload is attached to something. */
     purpose: FilePurpose | 'released' | null;
     sweep_after: Instant | null;
+    /** For a document's PDF, shortly after it is filed. */
+    pdf_check: PdfCheck | null;
   };
 }

@@ -4,6 +4,14 @@ import type { Instant } from './columns';
 
 export type InvoiceNotice = 'waiting' | 'reminder';
 
+/** Kept by triggers on `invoices`. */
+interface Totals {
+  property_id: string;
+  status: InvoiceStatus;
+  count: number;
+  signed_ore: number;
+}
+
 export interface InvoiceTables {
   invoices: {
     id: Generated<string>;
@@ -46,14 +54,8 @@ export interface InvoiceTables {
     reason: string | null;
     created_at: Instant;
   };
-  /** Kept by a trigger on `invoices`. */
-  invoice_totals: {
-    property_id: string;
-    status: InvoiceStatus;
-    year: number;
-    count: number;
-    signed_ore: number;
-  };
+  invoice_totals: Totals & { year: number };
+  invoice_supplier_totals: Totals & { supplier_key: string };
   invoice_suppliers: { property_id: string; key: string; name: string; used_at: Instant };
   invoice_notices: { invoice_id: string; kind: InvoiceNotice; property_id: string; send_after: Instant };
 }

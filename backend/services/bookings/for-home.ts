@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { MemberCall } from '../../core/context';
 import { ownBookings } from './find-bookings';
 
@@ -5,8 +6,8 @@ const CANCELLED_ON_HOME = 10;
 
 export async function bookingsForHome(call: MemberCall) {
   const [next, cancelled_bookings] = await Promise.all([
-    ownBookings(call, 'active').limit(1).executeTakeFirst(),
-    ownBookings(call, 'cancelled').limit(CANCELLED_ON_HOME).execute(),
+    ownBookings(call, 'active').limit(sql.lit(1)).executeTakeFirst(),
+    ownBookings(call, 'cancelled').limit(sql.lit(CANCELLED_ON_HOME)).execute(),
   ]);
   return { next_booking: next ?? null, cancelled_bookings };
 }

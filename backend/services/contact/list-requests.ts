@@ -22,7 +22,7 @@ export async function listRequests(
     .where('property_id', '=', property.id)
     .orderBy('updated_at', 'desc')
     .orderBy('seq', 'desc')
-    .limit(sql.lit(PAGE_LIMIT));
+    .limit(PAGE_LIMIT);
   if (after) latest = latest.where(sql<boolean>`(updated_at, seq) < (${sql.join(after)})`);
 
   // Each part reads one page off an index of its own, where a single `or` would sort the whole history.
@@ -39,6 +39,6 @@ export async function listRequests(
   const { rows } = await sql<ContactRequest & { seq: number }>`
     select request.*, ${sql.join(senderColumns(property.id))}
     from (${sql.join(parts, sql` union `)}) request
-    order by updated_at desc, seq desc limit ${sql.lit(PAGE_LIMIT)}`.execute(db);
+    order by updated_at desc, seq desc limit ${PAGE_LIMIT}`.execute(db);
   return page(rows, (row) => [row.updated_at, row.seq]);
 }

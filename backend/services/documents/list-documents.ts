@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { MemberCall } from '../../core/context';
 import { page, PAGE_LIMIT, readCursor } from '../../core/paging';
+import { holdsText } from '../../core/search';
 import { visibleDocuments } from './read-document';
 
 const sortKey = z.tuple([instant, id]);
@@ -19,12 +20,11 @@ function newestIn(call: MemberCall, scope: DocumentScope, { folder, search, curs
   let query = visibleDocuments(call).where('property_wide', '=', sql.lit(scope === 'property'));
   // Lets a resident's list come from the unit's index, however many documents the neighbours have.
   if (scope === 'mine' && !call.can('manage_documents'))
-    query = query.where((eb) => eb('documents.unit_id', '=', eb.fn.any(eb.val(call.unitIds))));
+    query = query.where((eb) => eb.or(call.unitIds.map((unitId) => eb('documents.unit_id', '=', unitId))));
   if (folder) query = query.where('folder', '=', folder);
   if (search) {
-    const key = matchKey(search);
-    const unit = sql`select id from units where property_id = ${call.property.id} and label_key = ${key}`;
-    query = query.where(sql<boolean>`(strpos(title_key, ${key}) > 0 or documents.unit_id = (${unit}))`);
+    const unit = sql`select id from units where property_id = ${call.property.id} and label_key = ${matchKey(search)}`;
+    query = query.where(sql<boolean>`(${holdsText('title_key', search)} or documents.unit_id = (${unit}))`);
   }
   const after = readCursor(cursor, sortKey);
   if (after) query = query.where(sql<boolean>`(documents.created_at, documents.id) < (${sql.join(after)})`);

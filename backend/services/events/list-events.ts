@@ -23,11 +23,14 @@ export const selectEvents = ({ db, property, user, now }: MemberCall) =>
     ])
     .where('property_id', '=', property.id);
 
+/** As a subquery, its value is hidden from the planner, which then keeps one plan instead of making one at each call. */
+const unseen = (moment: number) => sql<string>`(select ${new Date(moment)}::timestamptz)`;
+
 /** Soonest first. No event lasts beyond the limit, so older history is never read. */
 export const selectUnfinished = (call: MemberCall) =>
   selectEvents(call)
-    .where('starts_at', '>', new Date(call.now.getTime() - MAX_EVENT_DAYS * DAY).toISOString())
-    .where('ends_at', '>', call.now.toISOString())
+    .where('starts_at', '>', unseen(call.now.getTime() - MAX_EVENT_DAYS * DAY))
+    .where('ends_at', '>', unseen(call.now.getTime()))
     .orderBy('starts_at')
     .orderBy('id');
 

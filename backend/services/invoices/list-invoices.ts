@@ -1,9 +1,9 @@
 import { date, type InvoiceList, type InvoiceQuery } from '@resident/contract/schemas';
-import { matchKey } from '@resident/contract/text';
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { MemberCall } from '../../core/context';
 import { page, PAGE_LIMIT, readCursor } from '../../core/paging';
+import { holdsText } from '../../core/search';
 import { isPossibleDuplicate } from './find-duplicates';
 import { comes, INVOICE, invoicesOf, waitsForCaller } from './queries';
 
@@ -11,24 +11,36 @@ const placeKey = z.tuple([date, z.int()]).transform(([due_date, entry_order]) =>
 
 type Filter = Omit<InvoiceQuery, 'cursor'>;
 
-function conditionOf(call: MemberCall, { status, q }: Filter) {
-  const parts = [sql`true`];
-  if (status === 'for_me') parts.push(waitsForCaller(call));
-  else if (status === 'history') parts.push(sql`status <> 'pending'`);
-  else if (status) parts.push(sql`status = ${sql.lit(status)}`);
-  if (q)
-    parts.push(sql`(strpos(supplier_key, ${matchKey(q)}) > 0 or strpos(number_key, ${matchKey(q)}) > 0)`);
-  return sql<SqlBool>`${sql.join(parts, sql` and `)}`;
+function hasStatus(call: MemberCall, status: Filter['status']) {
+  if (status === 'for_me') return waitsForCaller(call);
+  if (status === 'history') return sql`status <> 'pending'`;
+  return status ? sql`status = ${sql.lit(status)}` : sql`true`;
 }
 
-/** From the running totals where the filter is only a status, else from the invoices that match. */
+function conditionOf(call: MemberCall, { status, q }: Filter) {
+  const isFound = q ? sql`(${holdsText('supplier_key', q)} or ${holdsText('number_key', q)})` : sql`true`;
+  return sql<SqlBool>`${hasStatus(call, status)} and ${isFound}`;
+}
+
+/** Rows that add up to a filter's totals: running totals where there are any, else the invoices that match. */
+function partsOf(call: MemberCall, filter: Filter) {
+  const { status, q } = filter;
+  const from = (table: 'invoices' | 'invoice_totals' | 'invoice_supplier_totals', condition: unknown) => sql`
+    select ${table === 'invoices' ? sql`1` : sql`count`} as count, signed_ore, status from ${sql.table(table)}
+    where property_id = ${call.property.id} and ${condition}`;
+  if (status === 'for_me') return from('invoices', conditionOf(call, filter));
+  if (!q) return from('invoice_totals', hasStatus(call, status));
+  const bySupplier = holdsText('supplier_key', q);
+  const byNumberOnly = sql`${holdsText('number_key', q)} and not ${bySupplier}`;
+  return sql`${from('invoice_supplier_totals', sql`${hasStatus(call, status)} and ${bySupplier}`)}
+    union all ${from('invoices', sql`${hasStatus(call, status)} and ${byNumberOnly}`)}`;
+}
+
 export async function totalsOf(call: MemberCall, filter: Filter): Promise<InvoiceList['totals']> {
-  const byStatus = !filter.q && filter.status !== 'for_me';
   const { rows } = await sql<InvoiceList['totals']>`
-    select ${byStatus ? sql`coalesce(sum(count), 0)` : sql`count(*)`} as count,
+    select coalesce(sum(count), 0) as count,
       coalesce(sum(signed_ore) filter (where status in ('pending', 'approved')), 0) as amount_ore
-    from ${sql.table(byStatus ? 'invoice_totals' : 'invoices')}
-    where property_id = ${call.property.id} and ${conditionOf(call, filter)}`.execute(call.db);
+    from (${partsOf(call, filter)}) part`.execute(call.db);
   return rows[0] ?? { count: 0, amount_ore: 0 };
 }
 
@@ -41,7 +53,7 @@ export async function listInvoices(call: MemberCall, query: InvoiceQuery): Promi
     .where(conditionOf(call, query))
     .orderBy('due_date', direction)
     .orderBy('entry_order', direction)
-    .limit(sql.lit(PAGE_LIMIT));
+    .limit(PAGE_LIMIT);
   if (after) rows = rows.where(comes(direction === 'asc' ? '>' : '<', after));
 
   const [found, totals] = await Promise.all([rows.execute(), totalsOf(call, query)]);

@@ -1,5 +1,4 @@
 import type { List, NewPostComment, PostComment } from '@resident/contract/schemas';
-import { sql } from 'kysely';
 import { z } from 'zod';
 import type { MemberCall } from '../../core/context';
 import { notFound, Refusal } from '../../core/errors';
@@ -30,7 +29,7 @@ export async function listComments(
     .where('post_id', '=', postId)
     .where('seq', '>', after)
     .orderBy('seq')
-    .limit(sql.lit(PAGE_LIMIT))
+    .limit(PAGE_LIMIT)
     .execute();
   // A deleted post has no comments either, and answers as missing.
   if (rows.length === 0) await readPost(call, postId);

@@ -25,7 +25,7 @@ export async function listPosts(call: MemberCall, cursor?: string): Promise<List
     .orderBy('pinned', 'desc')
     .orderBy('created_at', 'desc')
     .orderBy('seq', 'desc')
-    .limit(sql.lit(PAGE_LIMIT))
+    .limit(PAGE_LIMIT)
     .execute();
   return page(
     rows.map((row) => withRights(call, row)),

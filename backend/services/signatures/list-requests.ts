@@ -15,9 +15,9 @@ export async function listRequests(call: MemberCall, query: SignatureQuery): Pro
 
   let wanted = db
     .selectFrom('signature_requests')
-    .select('id')
+    .select(['id', 'position'])
     .where('signature_requests.property_id', '=', property.id)
-    .limit(sql.lit(PAGE_LIMIT));
+    .limit(PAGE_LIMIT);
   if (status === 'finished') wanted = wanted.where('signature_requests.status', '<>', sql.lit('open'));
   else if (status) wanted = wanted.where('signature_requests.status', '=', sql.lit(status));
   if (sha256) wanted = wanted.where('sha256', '=', sha256);
@@ -29,14 +29,15 @@ export async function listRequests(call: MemberCall, query: SignatureQuery): Pro
     .where((eb) => eb.and({ signer_id: user.id, 'signatures.property_id': property.id }))
     .where('request_position', '<', before)
     .orderBy('request_position', 'desc');
-  const ids = call.can('oversee_signing')
+  const found = call.can('oversee_signing')
     ? newest
-    : sql`${newest.where('created_by', '=', user.id)} union ${toSign}`;
+    : sql`(${newest.where('created_by', '=', user.id)} union ${toSign})`;
+  const ids = sql`select id from ${found} found order by position desc limit ${PAGE_LIMIT}`;
 
+  // Sorted here: asked for an order, the planner walks all requests in it.
   const rows = await requestSummaries(call)
     .where(sql<boolean>`id = any(array(${ids}))`)
-    .orderBy('position', 'desc')
-    .limit(PAGE_LIMIT)
     .execute();
+  rows.sort((a, b) => b.position - a.position);
   return page(rows, (row) => [row.position]);
 }

@@ -1,4 +1,3 @@
-import type { Role } from '@resident/contract/roles';
 import type { PossibleSigner } from '@resident/contract/schemas';
 import { compareText } from '@resident/contract/text';
 import { sql } from 'kysely';
@@ -15,17 +14,25 @@ export const readersOf = (call: MemberCall, documentId: string) =>
     .where('memberships.status', '=', sql.lit('active'))
     .where(maySeeDocument(call, sql.ref('users.id')));
 
+/** Grouped here, since the database would start a sort for each person. */
 export async function possibleSigners(call: MemberCall, documentId: string): Promise<PossibleSigner[]> {
-  const people = await readersOf(call, documentId)
+  const memberships = await readersOf(call, documentId)
     .leftJoin('units', 'units.id', 'memberships.unit_id')
-    .select([
-      'users.id',
-      'display_name as name',
-      sql<Role[]>`array_agg(distinct memberships.role)`.as('roles'),
-      sql<string[]>`array_remove(array_agg(distinct units.label), null)`.as('unit_labels'),
-      sql<boolean>`coalesce(bool_or(units.id = documents.unit_id), false)`.as('in_unit'),
-    ])
-    .groupBy('users.id')
+    .select(['users.id', 'display_name as name', 'memberships.role', 'units.label'])
+    .select(sql<boolean | null>`units.id = documents.unit_id`.as('in_unit'))
     .execute();
-  return people.sort((a, b) => compareText(a.name, b.name));
+  const people = new Map<string, PossibleSigner>();
+  const including = <Text extends string>(texts: Text[], text: Text | null): Text[] =>
+    text === null || texts.includes(text) ? texts : [...texts, text].sort(compareText);
+  for (const { id, name, role, label, in_unit } of memberships) {
+    const known = people.get(id);
+    people.set(id, {
+      id,
+      name,
+      roles: including(known?.roles ?? [], role),
+      unit_labels: including(known?.unit_labels ?? [], label),
+      in_unit: Boolean(known?.in_unit || in_unit),
+    });
+  }
+  return [...people.values()].sort((a, b) => compareText(a.name, b.name));
 }

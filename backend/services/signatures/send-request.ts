@@ -12,14 +12,12 @@ import { tell } from './letters';
 import { readersOf } from './possible-signers';
 import { readRequest } from './read-request';
 import { lockRequest, mayManage, recordEvent } from './request-row';
-import { storedHash } from './stored-hash';
 
-/** Refuses a document that signers could not open, and gives the hash of the file that passed. Slow. */
+/** Refuses a document that signers could not open, and gives the hash of the file that passed. It reads the file. */
 export async function requireSignable(call: MemberCall, documentId: string): Promise<string> {
   const { file_path, file_type, sha256 } = await readDocument(call, documentId);
   if (file_type !== 'application/pdf') throw invalid('document_id', 'only_pdf_is_signed');
-  if ((await storedHash(call, file_path)) !== sha256) throw invalid('document_id', 'pdf_unreadable');
-  const problem = await checkPdf(call.files.locate(file_path), sha256);
+  const problem = await checkPdf(call, file_path);
   if (problem) throw invalid('document_id', problem);
   return sha256;
 }

@@ -94,6 +94,14 @@ test('lists go by due date, with totals and search', async () => {
     [{ q: '%' }, ['Ærø 100% Tag'], 1000],
     [{ q: '204', status: 'for_me' }, ['Ærø 100% Tag'], 1000],
     [{ q: "_'\0" }, [], 0],
+    [{ q: '_' }, [], 0],
+    [{ q: '\\' }, [], 0],
+    [{ q: '204' }, ['Ærø 100% Tag'], 1000],
+    // In both the supplier and the number, and counted once.
+    [{ q: '1' }, ['Ærø 100% Tag'], 1000],
+    [{ q: 'e' }, ['Approved', 'Rejected', 'Credit'], 19_700],
+    [{ q: 'e', status: 'pending' }, ['Credit'], -300],
+    [{ q: 'ed', status: 'history' }, ['Approved', 'Rejected'], 20_000],
   ]) {
     const found = await list(query, board[0]);
     expect([suppliers(found), found.totals]).toEqual([names, { count: names.length, amount_ore }]);

@@ -1,6 +1,9 @@
+import fs from 'node:fs';
 import { deflateSync } from 'node:zlib';
 import { DAY, HOUR } from '@resident/contract/time';
 import { expect, test } from 'vitest';
+import { contextOf } from '../../core/context';
+import { checkNewPdfs } from '../../services/signatures/check-pdf';
 import { outcome } from '../support/client';
 import { addDocument } from '../support/documents';
 import { makePdf, makePhoto } from '../support/samples';
@@ -103,6 +106,39 @@ test.each([
   const { status, body } = await send(house, document, [house.administrator]);
   expect(status).toBe(400);
   expect(body.fields.document_id).toMatch(reason);
+});
+
+test('filed PDFs are checked ahead of time, and a sender gets the same answers', async () => {
+  const house = await server.building();
+  const files = [await makePdf(), await makePdf({ password: 'hemmelig' }), await makePdf(), await makePdf()];
+  const documents = [];
+  for (const bytes of files) documents.push(await addDocument(house, { bytes }));
+  const [, , mended, damaged] = documents.map(({ file_path }) => server.runtime.files.locate(file_path));
+  const checks = () =>
+    Promise.all(
+      documents.map(async ({ file_path }) => {
+        const file = server.db.selectFrom('files').select('pdf_check').where('path', '=', file_path);
+        return (await file.executeTakeFirst()).pdf_check;
+      }),
+    );
+
+  fs.writeFileSync(mended, 'damaged while it is checked');
+  while ((await checks()).includes(null)) await checkNewPdfs.run(contextOf(server.runtime));
+  expect(await checks()).toEqual(['readable', 'pdf_locked', 'undecided', 'readable']);
+  fs.writeFileSync(mended, files[2]);
+  fs.writeFileSync(damaged, 'damaged since');
+
+  const answers = [];
+  for (const document of documents) {
+    const { status, body } = await send(house, document, [house.administrator]);
+    answers.push(body.fields?.document_id ?? status);
+  }
+  expect(answers).toEqual([
+    201,
+    expect.stringMatching(/needs a password/),
+    201,
+    expect.stringMatching(/cannot be read/),
+  ]);
 });
 
 test('the sender reminds those who are missing, once a day', async () => {
