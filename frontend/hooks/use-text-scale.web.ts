@@ -1,15 +1,11 @@
-import { useSyncExternalStore } from 'react';
+import { create } from 'zustand';
 
 const measure = () => parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
-// Kept, since measuring makes the browser work out its styles. No event tells of a new text size.
-let scale: number | undefined;
-addEventListener('resize', () => (scale = undefined));
-
-function onResize(notify: () => void): () => void {
-  addEventListener('resize', notify);
-  return () => removeEventListener('resize', notify);
-}
-
 /** A browser's `fontScale` is always 1; its reader's wish shows in the root font size. */
-export const useTextScale = (): number => useSyncExternalStore(onResize, () => (scale ??= measure()));
+export const useTextScale = create(measure);
+
+// No event tells of a new text size, but a box of one rem changes with it.
+const ruler = document.body.appendChild(document.createElement('div'));
+ruler.style.cssText = 'position: absolute; width: 1rem';
+new ResizeObserver(() => useTextScale.setState(measure(), true)).observe(ruler);

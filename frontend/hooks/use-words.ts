@@ -6,8 +6,8 @@ import type { Place } from '@/lib/property';
 
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' } as const;
 
-/** Keeps `kl. 12.49` on one line. */
-const unbroken = (text: string): string => text.replaceAll('kl. ', 'kl.\u00a0');
+/** Keeps `kl. 12.49` on one line, and `12. januar` too. */
+const unbroken = (text: string): string => text.replace(/(kl\.|\d\.) /g, '$1\u00a0');
 
 /** Dates, times and people in the user's language. Times are Copenhagen's. */
 export function useWords() {
@@ -18,7 +18,9 @@ export function useWords() {
   function day(date: string): string {
     const today = dateOf(Date.now());
     const near = NEAR_DAYS[daysBetween(today, date) as 0] as 'today' | undefined;
-    return near ? t(near) : formatDate(date, locale, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'long');
+    return near
+      ? t(near)
+      : unbroken(formatDate(date, locale, date.slice(0, 4) === today.slice(0, 4) ? 'day' : 'long'));
   }
 
   return {
@@ -26,7 +28,7 @@ export function useWords() {
     day,
     /** `today at 08:14` */
     when: (moment: Moment) => t('dayAtTime', { day: day(dateOf(moment)), time: formatTime(moment, locale) }),
-    date: (date: string, style?: DateStyle) => formatDate(date, locale, style),
+    date: (date: string, style?: DateStyle) => unbroken(formatDate(date, locale, style)),
     time: (moment: Moment) => formatTime(moment, locale),
     moment: (moment: Moment, style?: DateStyle) => unbroken(formatMoment(moment, locale, style)),
     span: (start: Moment, end: Moment, style?: DateStyle) => unbroken(formatSpan(start, end, locale, style)),

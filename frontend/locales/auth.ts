@@ -38,7 +38,7 @@ export const da: typeof en = {
   codeTitle: 'Tjek din e-mail',
   codeSent: 'Vi har sendt en kode til {{email}}.',
   code: 'Kode',
-  codeHint: 'Koden er på 8 cifre og gælder i 10 minutter. Kig under uønsket mail, hvis den ikke dukker op.',
+  codeHint: 'Koden har 8 cifre og gælder i 10 minutter. Kommer den ikke, så kig i uønsket mail.',
   continue: 'Fortsæt',
   resendCode: 'Send en ny kode',
   codeResent: 'En ny kode er på vej.',

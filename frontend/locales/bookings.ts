@@ -174,7 +174,7 @@ export const da: typeof en = {
   confirmTitle: 'Vil du booke {{name}}?',
   limitTitle: 'Grænsen er nået',
   forUnit: 'Til boligen',
-  quotaAfter: 'Med denne booking har din bolig brugt {{used}} af {{max}}.',
+  quotaAfter: 'Så har din bolig brugt {{used}} af {{max}}.',
   cancelUntil: 'Kan aflyses indtil {{moment}}.',
   insideCutoff: 'Tiden begynder om mindre end {{duration}}, så du kan ikke aflyse den igen.',
   seeMine: 'Se mine bookinger',

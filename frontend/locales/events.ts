@@ -44,7 +44,7 @@ export const da: typeof en = {
   pick: 'Vælg en aktivitet for at se, hvem der deltager.',
   going_one: '{{count}} tilmeldt',
   going_other: '{{count}} tilmeldte',
-  goingOf: '{{count}} af {{capacity}} pladser optaget',
+  goingOf: '{{count}} af {{capacity}} tilmeldte',
   tags: {
     cancelled: 'Aflyst',
     over: 'Afholdt',

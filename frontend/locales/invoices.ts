@@ -123,7 +123,7 @@ export const en = {
     board_left: '{{person_name}} left the board',
     approvals_required: 'Approvals needed changed from {{old_value}} to {{new_value}}',
   },
-  changedBy: '{{when}} · by {{name}}',
+  changedBy: '{{when}}\nBy {{name}}',
   noChanges: 'No changes yet',
   noChangesText: 'Changes to the board and to the number of approvals are listed here.',
 };
@@ -216,7 +216,7 @@ export const da: typeof en = {
   approveNotFinal: 'Din godkendelse kan ikke fortrydes.',
   rejectTitle: 'Vil du afvise {{amount}}?',
   rejectHint: 'Din afvisning er endelig. Administratoren og bestyrelsen kan se din begrundelse.',
-  withdrawTitle: 'Vil du trække {{amount}} tilbage?',
+  withdrawTitle: 'Vil du trække fakturaen på {{amount}} tilbage?',
   withdrawHint: 'Fakturaen bliver i historikken, og du kan oprette den igen.',
   reason: 'Begrundelse',
   done: {
@@ -254,7 +254,7 @@ export const da: typeof en = {
     board_left: '{{person_name}} trådte ud af bestyrelsen',
     approvals_required: 'Antal godkendelser ændret fra {{old_value}} til {{new_value}}',
   },
-  changedBy: '{{when}} · af {{name}}',
+  changedBy: '{{when}}\nRegistreret af {{name}}',
   noChanges: 'Ingen ændringer endnu',
   noChangesText: 'Her står ændringer i bestyrelsen og i antallet af godkendelser.',
 };

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { useSidebarWidth } from '@/hooks/use-sidebar-width';
 import { useWords } from '@/hooks/use-words';
 import { cn } from '@/lib/cn';
 import { useProperty } from '@/lib/property';
@@ -40,14 +41,15 @@ export function Sidebar(props: BottomTabBarProps) {
   const { t } = useTranslation();
   const place = useProperty();
   const standing = useWords().standing(place);
+  const width = useSidebarWidth();
   const open = props.state.routes[props.state.index]?.name;
 
   return (
     <View
       role="navigation"
       aria-label={t('menu')}
-      className="w-60 bg-side"
-      style={{ paddingTop: props.insets.top }}
+      className="bg-side"
+      style={{ width, paddingTop: props.insets.top }}
     >
       <ScrollView contentContainerClassName="gap-1.5 p-4">
         <Touchable

@@ -69,7 +69,7 @@ export function BookDialog({ resource, grid, slot, now, onClose }: SlotDialogPro
       icon="clock"
       tone={atLimit ? 'bad' : 'info'}
       title={t(atLimit ? 'limitTitle' : 'confirmTitle', { name })}
-      text={text}
+      text={atLimit ? `${name}\n${text}` : text}
       {...action}
       busy={book.isPending}
       error={refused || unitProblem ? undefined : error}

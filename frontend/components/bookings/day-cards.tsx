@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { MonthCalendar } from '@/components/ui/month-calendar';
 import { Text } from '@/components/ui/text';
 import { useBookingWords } from '@/hooks/use-booking-words';
+import { useSidebarWidth } from '@/hooks/use-sidebar-width';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { cn } from '@/lib/cn';
 import type { ShownDay } from '@/lib/slot-grid';
@@ -51,8 +52,9 @@ export function Month({ days, initial, renderDay }: MonthProps) {
   const words = useBookingWords();
   const { width } = useWindowDimensions();
   const scale = useTextScale();
+  const sidebar = useSidebarWidth();
   // Less the sidebar, gutters and week numbers, where there are any.
-  const room = width - (useIsWide() ? 306 : width < GUTTERS_FROM ? 4 : 66);
+  const room = width - (useIsWide() ? sidebar : 0) - (width < GUTTERS_FROM ? 4 : 66);
 
   if (room >= 7 * CAPTION_WIDTH * scale) {
     return (

@@ -46,6 +46,7 @@ export function NextBooking({ home: { next_booking: next, cancelled_bookings: ca
         ))}
       <Row
         icon="clock"
+        tone={next ? 'info' : 'neutral'}
         title={next?.resource_name ?? t('noBookings')}
         detail={next ? words.nearPeriod(next, now) : t('findSlot')}
         onPress={() => go.to('Bookings', next ? { view: 'mine' } : {})}

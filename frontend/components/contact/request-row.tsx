@@ -31,7 +31,7 @@ export function RequestRow({ request, ...row }: Props) {
       icon={CATEGORY_ICONS[category]}
       title={request.subject}
       detail={`${otherSide}\n${t(`categories.${category}`)} · ${day(dateOf(request.updated_at))}`}
-      trailing={<Badge label={t(`statuses.${status}`)} {...STATUS_LOOKS[status]} />}
+      note={<Badge label={t(`statuses.${status}`)} {...STATUS_LOOKS[status]} />}
       {...row}
     />
   );

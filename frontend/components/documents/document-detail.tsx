@@ -14,7 +14,7 @@ import { useProperty } from '@/lib/property';
 import { DeleteDialog, ReplaceDialog, ShareAgainDialog } from './document-dialogs';
 import { useDocumentWords } from './use-document-words';
 
-const BUTTON = 'grow md:grow-0';
+const BUTTON = 'grow xl:grow-0';
 
 interface Props {
   item: PropertyDocument;
@@ -64,7 +64,7 @@ export function DocumentDetail({ item, titled, onSend, onDeleted }: Props) {
           status={isSaved && <Badge tone="good" icon="check" label={t(titled ? 'savedHere' : 'saved')} />}
         />
       </Body>
-      <ActionBar full className="flex-row flex-wrap md:justify-end">
+      <ActionBar full className="flex-row flex-wrap justify-end">
         {can('manage_documents') && (
           <>
             <Button

@@ -87,8 +87,7 @@ export function DocumentList({ documents, selectedId, onSelect, onUpload, ...fil
   const savedState = useSavedState();
   useEffect(() => preparePdfPages(), []);
 
-  function badgeOf(item: PropertyDocument) {
-    if (item.staff_only) return <Badge tone="waiting" icon="lock" label={t('staffOnly')} />;
+  function savedBadge(item: PropertyDocument) {
     const state = savedState(item);
     if (state === 'earlier') return <Badge icon="refresh-cw" label={t('newVersion')} />;
     return state && <Badge tone="good" icon="check" label={t('saved')} />;
@@ -104,7 +103,8 @@ export function DocumentList({ documents, selectedId, onSelect, onUpload, ...fil
           icon={item.file_type === 'application/pdf' ? 'file-text' : 'image'}
           title={item.title}
           detail={words.facts(item)}
-          trailing={badgeOf(item)}
+          note={item.staff_only && <Badge tone="waiting" icon="lock" label={t('staffOnly')} />}
+          trailing={savedBadge(item)}
           selected={item.id === selectedId}
           onPress={() => onSelect(item.id)}
         />

@@ -10,7 +10,7 @@ import { momentOf, type Form } from '@/hooks/use-form';
 import { useNow } from '@/hooks/use-now';
 import type { EventValues } from './use-event-form';
 
-const HALF = 'grow basis-36';
+const HALF = 'max-w-full grow basis-[9rem]';
 
 export function WhenFields({ form }: { form: Form<EventValues> }) {
   const { t } = useTranslation('events');

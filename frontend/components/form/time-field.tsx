@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ConfirmDialog } from '@/components/ui/dialog';
 import { Pills } from '@/components/ui/pills';
+import { Text } from '@/components/ui/text';
 import { useLocale } from '@/lib/i18n';
 import { Field, useField, type FieldProps } from './field';
 import { TextField } from './text-field';
@@ -48,7 +49,7 @@ export function TimeField<Values extends FieldValues>(props: FieldProps<Values>)
       {picking && (
         <ConfirmDialog
           local
-          title={`${props.label}: ${formatClock(picking, locale)}`}
+          title={props.label}
           confirmLabel={t('choose')}
           cancelLabel={t('close')}
           onClose={() => setPicking(undefined)}
@@ -57,8 +58,12 @@ export function TimeField<Values extends FieldValues>(props: FieldProps<Values>)
             setPicking(undefined);
           }}
         >
+          <Text variant="figure" aria-live="polite" className="text-center">
+            {formatClock(picking, locale)}
+          </Text>
           <Field label={t('hour')}>
             <Pills
+              even
               label={t('hour')}
               options={HOURS}
               value={hour}
@@ -67,6 +72,7 @@ export function TimeField<Values extends FieldValues>(props: FieldProps<Values>)
           </Field>
           <Field label={t('minutes')}>
             <Pills
+              even
               label={t('minutes')}
               options={QUARTERS}
               value={minute}

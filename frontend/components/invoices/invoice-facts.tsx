@@ -64,18 +64,16 @@ export function InvoiceFacts({ invoice, withSupplier, onOpen }: Props) {
     <Card>
       <View>
         {withSupplier && <Heading>{invoice.supplier}</Heading>}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Text variant="figure" className="max-w-full">
-            {formatBilled(invoice)}
-          </Text>
+        <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-2">
+          <View className="max-w-full">
+            <Text variant="figure">{formatBilled(invoice)}</Text>
+            <Text variant="meta">{words.name(invoice)}</Text>
+            <Text variant="meta" className={cn(isOverdue(invoice) && 'font-semibold text-bad')}>
+              {words.dueInFull(invoice)}
+            </Text>
+          </View>
           <StatusBadge invoice={invoice} />
         </View>
-        <Text variant="meta">
-          {words.name(invoice)} ·{' '}
-          <Text variant="meta" className={cn(isOverdue(invoice) && 'font-semibold text-bad')}>
-            {words.dueInFull(invoice)}
-          </Text>
-        </Text>
       </View>
       {ending && (
         <Notice

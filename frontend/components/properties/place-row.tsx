@@ -15,7 +15,7 @@ export function PlaceRow({ place, onPress }: { place: Place; onPress(): void }) 
       icon="home"
       title={place.name}
       detail={useWords().standing(place)}
-      trailing={waiting}
+      note={waiting}
       onPress={onPress}
     />
   );

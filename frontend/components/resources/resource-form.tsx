@@ -40,7 +40,7 @@ const PRESETS = {
 } satisfies Record<string, Rules>;
 const PRESET_NAMES = ['laundry', 'partyRoom'] as const;
 
-const HALF = 'min-w-[9rem] flex-1';
+const HALF = 'max-w-full grow basis-[9rem]';
 
 const typed = (rules: Rules, locale: Locale) => ({
   slot_minutes: String(rules.slot_minutes),

@@ -1,3 +1,4 @@
+import { capitalise } from '@resident/contract/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWords } from '@/hooks/use-words';
@@ -20,7 +21,7 @@ export function MessageCard({ message, action, children, className }: Props) {
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="strong">{person(message.author_name)}</Text>
-          <Text variant="meta">{when(message.created_at)}</Text>
+          <Text variant="meta">{capitalise(when(message.created_at))}</Text>
         </View>
         {action}
       </View>

@@ -15,11 +15,12 @@ const Calendar = lazy(() => import('react-native-calendars/src/calendar'));
 /** Below this, seven days of 44 px leave no room for the week's number beside them. */
 const WEEK_COLUMN_FROM = 350;
 
-const themeOf = (weekAbove: boolean, scale: number) => ({
+const themeOf = (weekAbove: boolean) => ({
   calendarBackground: 'transparent',
+  weekVerticalMargin: 0,
   'stylesheet.calendar.main': {
     container: { padding: 0 },
-    week: { flexDirection: 'row' as const, marginTop: weekAbove ? 20 * scale : 2 },
+
     dayContainer: { flex: 1, paddingHorizontal: weekAbove ? 0.5 : 1 },
   },
 });
@@ -36,36 +37,35 @@ interface Props {
 const monthOf = (date: string): string => date.slice(0, 7);
 
 // The library redraws a day only when its own props change, so each day reads ours from here.
-const Shown = createContext<{ month: string; weekAbove?: boolean; renderDay: Props['renderDay'] }>({
+const Shown = createContext<{ month: string; weekAbove?: boolean } & Pick<Props, 'min' | 'renderDay'>>({
   month: '',
   renderDay: () => null,
 });
 
-function WeekNumber({ monday }: { monday: string }) {
-  const { t } = useTranslation();
-  const week = weekNumber(monday);
-  return use(Shown).weekAbove ? (
-    <Text variant="small" className="absolute bottom-full w-40 pl-1.5">
-      {t('week', { week })}
-    </Text>
-  ) : (
-    <View className="absolute inset-y-0 -left-5 w-5 justify-center">
-      <Text variant="small" allowFontScaling={false} className="text-[11px]">
-        {week}
-      </Text>
-    </View>
-  );
-}
-
 function Day({ date }: { date?: { dateString: string } }) {
-  const { month, renderDay } = use(Shown);
-  if (!date) return null;
-  const day = date.dateString;
+  const { t } = useTranslation();
+  const { month, min, weekAbove, renderDay } = use(Shown);
+  const day = date?.dateString;
+  // Weeks with nothing left to choose would push the rest down.
+  if (!day || (min && day < weekStart(min))) return null;
+  const week = weekStart(day) === day && weekNumber(day);
   return (
-    <>
-      {weekStart(day) === day && <WeekNumber monday={day} />}
+    <View className="grow pt-0.5">
+      {weekAbove ? (
+        <Text variant="small" className={week ? 'w-40 pl-1.5' : undefined}>
+          {week ? t('week', { week }) : '\u00a0'}
+        </Text>
+      ) : (
+        week && (
+          <View className="absolute inset-y-0 -left-5 w-5 items-center justify-center">
+            <Text variant="small" className="text-[0.6875rem]">
+              {week}
+            </Text>
+          </View>
+        )
+      )}
       {monthOf(day) === month && renderDay(day)}
-    </>
+    </View>
   );
 }
 
@@ -77,9 +77,9 @@ export function MonthCalendar({ initial, min, max, renderDay }: Props) {
   const locale = useLocale();
   const [month, setMonth] = useState(monthOf(initial));
   const { width } = useWindowDimensions();
-  const scale = useTextScale();
+
   // The column beside the days has no room for larger figures either.
-  const weekAbove = scale > 1.2 || width < WEEK_COLUMN_FROM;
+  const weekAbove = useTextScale() > 1.2 || width < WEEK_COLUMN_FROM;
   const first = `${month}-01`;
   const turn = (days: number) => setMonth(monthOf(addDays(first, days)));
 
@@ -114,13 +114,13 @@ export function MonthCalendar({ initial, min, max, renderDay }: Props) {
             </Text>
           ))}
         </View>
-        <Shown value={{ month, weekAbove, renderDay }}>
+        <Shown value={{ month, min, weekAbove, renderDay }}>
           <Suspense fallback={<Spinner />}>
             <Calendar
-              key={`${month} ${weekAbove} ${scale}`}
+              key={`${month} ${weekAbove}`}
               initialDate={`${month}-15`}
               firstDay={1}
-              theme={themeOf(weekAbove, scale)}
+              theme={themeOf(weekAbove)}
               customHeader={NoHeader}
               dayComponent={Day}
             />

@@ -9,13 +9,20 @@ const classOf = (chosen: boolean) =>
     chosen ? 'border-ink bg-ink' : 'border-line bg-card',
   );
 
-/** One of several, the chosen one dark. They wrap, unless `scroll` keeps them on one line. */
-export function Pills<Value>({ className, scroll, ...choice }: ChoiceProps<Value> & { scroll?: boolean }) {
+interface Props<Value> extends ChoiceProps<Value> {
+  /** Keeps them on one line. */
+  scroll?: boolean;
+  /** Gives them one width, for two-digit figures that should stand in columns. */
+  even?: boolean;
+}
+
+/** One of several, the chosen one dark. */
+export function Pills<Value>({ className, scroll, even, ...choice }: Props<Value>) {
   const group = (
     <Choices
       {...choice}
       className={cn('flex-row gap-2', !scroll && ['flex-wrap', className])}
-      classOf={classOf}
+      classOf={(chosen) => cn(classOf(chosen), even && 'min-w-[2.75rem] px-0')}
     >
       {({ label }, chosen) => (
         <Text variant="label" className={chosen ? 'text-card' : 'text-soft'}>

@@ -50,7 +50,7 @@ export function Row({ title, detail, note, icon, tone, trailing, className, ...f
     <RowFrame {...frame} className={cn('flex-row items-center gap-3', className)}>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-        <View className="shrink grow basis-32">
+        <View className={cn('shrink grow', detail && 'basis-[8rem]')}>
           <Text variant="strong">{title}</Text>
           {detail ? <Text variant="meta">{detail}</Text> : null}
           {note ? <View className="items-start pt-1.5">{note}</View> : null}

@@ -21,7 +21,7 @@ export function UnitsScreen() {
       <List
         query={{ data: data?.items, error, refetch }}
         empty={<EmptyState icon="grid" title={t('noUnits')} text={t('noUnitsText')} />}
-        renderItem={(unit) => <Row title={unit.label} onPress={() => setEditing(unit)} />}
+        renderItem={(unit) => <Row icon="home" title={unit.label} onPress={() => setEditing(unit)} />}
       />
       <ActionBar>
         <Button writes icon="plus" label={t('addUnits')} onPress={() => go.to('AddUnits')} />

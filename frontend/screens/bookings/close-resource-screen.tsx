@@ -20,8 +20,8 @@ import { useParams } from '@/navigation/section';
 import { useGo } from '@/navigation/use-go';
 import { toast } from '@/store/toast';
 
-const DATE = 'min-w-[11rem] flex-[3]';
-const TIME = 'min-w-[8rem] flex-[2]';
+const DATE = 'max-w-full grow-[3] basis-[11rem]';
+const TIME = 'max-w-full grow-[2] basis-[8rem]';
 
 export function CloseResourceScreen() {
   const { t } = useTranslation('bookings');
