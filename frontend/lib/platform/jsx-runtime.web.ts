@@ -2,7 +2,7 @@
  * Takes the place of NativeWind's JSX runtime on the web, where a class name only has to reach the DOM.
  * NativeWind's own loads all of react-native-web at start, and wraps each element in one more component.
  */
-import type { ElementType, Key } from 'react';
+import { createElement as plainElement, type ElementType, type Key, type ReactNode } from 'react';
 import { jsxDEV as plainDev } from 'react/jsx-dev-runtime';
 import { jsx as plain, jsxs as plainStatic } from 'react/jsx-runtime';
 import { Pressable, ScrollView, Text, TextInput, View } from 'react-native';
@@ -41,6 +41,10 @@ export const jsx = (type: ElementType, props: Props, key?: Key) => plain(type, s
 
 export const jsxs = (type: ElementType, props: Props, key?: Key) =>
   plainStatic(type, styled(type, props), key);
+
+/** What JSX compiles to where a `key` follows a spread. */
+export const createElement = (type: ElementType, props: Props, ...children: ReactNode[]) =>
+  plainElement(type, styled(type, props), ...children);
 
 export const jsxDEV = (type: ElementType, props: Props, key: Key | undefined, isStatic: boolean) =>
   plainDev(type, styled(type, props), key, isStatic);
