@@ -178,7 +178,9 @@ test('the website installs before sign-in, and a new version strands no open tab
     fs.renameSync(path.join(chunks, chunk), path.join(chunks, `next-${chunk}`));
     for (const name of fs.readdirSync(chunks))
       edit(`_expo/static/js/web/${name}`, (code) => code.replaceAll(chunk, `next-${chunk}`));
-    edit('index.html', (html) => html.replace('<head>', '<head><meta name="release" content="next">'));
+    edit('saved.html', (html) =>
+      html.replace(chunk, `next-${chunk}`).replace('<head>', '<head><meta name="release" content="next">'),
+    );
     edit('sw.js', (code) => code.replace(chunk, `next-${chunk}`).replaceAll('revision:"', 'revision:"next'));
     await devtools.send('Network.clearBrowserCache');
     await page.evaluate(async () => {

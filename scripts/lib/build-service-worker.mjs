@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { SAVED_PAGE } from './speed-up-start.mjs';
 
 const NEVER_CHANGES = /^(_expo|assets|pdfjs)\//;
 
@@ -9,7 +10,8 @@ export async function buildServiceWorker(folder) {
     swDest: path.join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: [
-      '*.{html,svg,webmanifest}',
+      SAVED_PAGE,
+      '*.{svg,webmanifest}',
       '_expo/**/*.{js,css}',
       'assets/**/*.{ttf,woff2}',
       'pdfjs/*/*.js',
@@ -19,7 +21,7 @@ export async function buildServiceWorker(folder) {
     globIgnores: [],
     dontCacheBustURLsMatching: NEVER_CHANGES,
     maximumFileSizeToCacheInBytes: 5_000_000,
-    navigateFallback: 'index.html',
+    navigateFallback: SAVED_PAGE,
     navigateFallbackDenylist: [/^\/api\//],
     importScripts: ['keep-previous.js'],
     runtimeCaching: [
