@@ -2,12 +2,13 @@ import { defineConfig } from 'vitest/config';
 
 const shared = { testTimeout: 60_000, hookTimeout: 120_000, isolate: false };
 const api = 'backend/test/api/**/*.test.ts';
-const withCluster = { globalSetup: 'backend/test/support/cluster.ts', env: { TEST_ENGINE: 'postgres' } };
+const cluster = 'backend/test/support/cluster.ts';
 
 export default defineConfig({
   test: {
     silent: 'passed-only',
-    maxWorkers: 2,
+    // One worker loads the server and the embedded engine once. `npm test` runs two suites side by side.
+    maxWorkers: 1,
     projects: [
       {
         test: {
@@ -22,13 +23,19 @@ export default defineConfig({
         test: {
           name: 'postgres',
           ...shared,
-          ...withCluster,
+          globalSetup: cluster,
+          env: { TEST_ENGINE: 'postgres' },
           include: [api, 'backend/test/races/**/*.test.ts'],
         },
       },
       // The built command, as separate processes.
       {
-        test: { name: 'process', ...shared, ...withCluster, include: ['backend/test/process/**/*.test.ts'] },
+        test: {
+          name: 'process',
+          ...shared,
+          globalSetup: [cluster, 'backend/test/process/support/prepare-database.ts'],
+          include: ['backend/test/process/**/*.test.ts'],
+        },
       },
     ],
   },

@@ -4,9 +4,12 @@ import path from 'node:path';
 import { freePort } from '../../../scripts/lib/free-port.mjs';
 import { root } from '../../../scripts/lib/run.mjs';
 
+/** For a process that lives for seconds, in which optimising its code would cost more than it saves. */
+export const SHORT_LIVED = ['--liftoff-only', '--no-opt'];
+
 /** Runs the built command. `exited` gives its exit code. */
-export function runCommand(args, env) {
-  const child = spawn(process.execPath, [path.join(root, 'dist/main.js'), ...args], {
+export function runCommand(args, env, nodeFlags = []) {
+  const child = spawn(process.execPath, [...nodeFlags, path.join(root, 'dist/main.js'), ...args], {
     env: { PATH: process.env.PATH, ...env },
   });
   let output = '';
@@ -15,9 +18,9 @@ export function runCommand(args, env) {
 }
 
 /** Starts the built server as a process of its own, and waits until it is ready. */
-export async function spawnServer(env, args = []) {
+export async function spawnServer(env, nodeFlags = []) {
   const port = env.PORT ?? String(await freePort());
-  const command = runCommand(args, { PORT: port, RATE_LIMIT: '0', ...env });
+  const command = runCommand([], { PORT: port, RATE_LIMIT: '0', ...env }, nodeFlags);
   await new Promise((resolve, reject) => {
     command.child.stdout.on('data', () => /ready at/i.test(command.output()) && resolve());
     command.exited.then(() => reject(new Error(`The server did not start:\n${command.output()}`)));

@@ -5,13 +5,13 @@ import path from 'node:path';
 import { freePort } from '../../../scripts/lib/free-port.mjs';
 import { readConfig } from '../../core/config';
 import { contextOf } from '../../core/context';
-import { openEmbeddedDatabase } from '../../core/database/open';
 import { deliverMail } from '../../core/mail/deliver';
 import { startServer } from '../../server';
 import { startSession } from '../../services/auth/sessions';
 import { jobs } from '../../services/jobs';
 import { createBuilding } from './building';
 import { clientFor } from './client';
+import { borrowEmbeddedDatabase } from './embedded';
 import { lastCode, readOutbox } from './outbox';
 
 /**
@@ -29,7 +29,7 @@ export async function startTestServer({ databaseUrl, env, webFolder } = {}) {
   });
   let fixed;
   const now = () => new Date(fixed ?? Date.now());
-  const database = databaseUrl ? undefined : await openEmbeddedDatabase();
+  const database = databaseUrl ? undefined : await borrowEmbeddedDatabase();
   const { runtime, stop } = await startServer({ config, database, webFolder, clock: now, background: false });
   const { db } = runtime;
   const url = `http://127.0.0.1:${config.port}`;

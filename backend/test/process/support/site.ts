@@ -4,11 +4,12 @@ import os from 'node:os';
 import path from 'node:path';
 import { inject, onTestFinished } from 'vitest';
 import { freePort } from '../../../../scripts/lib/free-port.mjs';
+import { embeddedFolder } from '../../../core/database/open';
 import { createBuilding } from '../../support/building';
 import { clientFor } from '../../support/client';
 import { createDatabase } from '../../support/database';
 import { lastCode } from '../../support/outbox';
-import { runCommand, spawnServer } from '../../support/process';
+import { runCommand, SHORT_LIVED, spawnServer } from '../../support/process';
 
 export const ENGINES = ['embedded', 'postgres'];
 
@@ -56,14 +57,17 @@ export async function createSite(engine = 'embedded', settings = {}) {
     dataDir: env.DATA_DIR,
     anonymous,
     signIn,
+    /** A site with no data folder yet starts on a copy of the prepared database. */
     async start(more = {}) {
-      const server = await spawnServer({ ...env, ...more });
+      if (!env.DATABASE_URL && !fs.existsSync(env.DATA_DIR))
+        fs.cpSync(inject('preparedDatabase'), embeddedFolder(env.DATA_DIR), { recursive: true });
+      const server = await spawnServer({ ...env, ...more }, SHORT_LIVED);
       onTestFinished(() => server.stop('SIGKILL'));
       return server;
     },
     /** Runs a command to its end. */
     async run(args, more = {}) {
-      const command = runCommand(args, { ...env, ...more });
+      const command = runCommand(args, { ...env, ...more }, SHORT_LIVED);
       onTestFinished(() => void command.child.kill('SIGKILL'));
       return { code: await command.exited, output: command.output() };
     },
