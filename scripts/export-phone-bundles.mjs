@@ -9,10 +9,14 @@ const read = (...names) => fs.readFileSync(path.resolve(root, ...names), 'utf8')
 const { light, dark } = JSON.parse(read('frontend/lib/tokens.json'));
 const pageColours = `"--page":{light:"${light.page}",dark:"${dark.page}"}`.toLowerCase();
 
-for (const platform of ['android', 'ios']) {
-  const folder = path.join(root, 'dist', platform);
-  expo(['export', '--platform', platform, '--no-minify', '--no-bytecode', '--output-dir', folder]);
+const PLATFORMS = ['android', 'ios'];
+const folder = path.join(root, 'dist/phones');
+const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
+expo(['export', ...platforms, '--no-minify', '--no-bytecode', '--max-workers', '1', '--output-dir', folder], {
+  env: { EXPO_OVERRIDE_METRO_CONFIG: path.join(root, 'frontend/test/compile-once/metro.config.js') },
+});
 
+for (const platform of PLATFORMS) {
   // NativeWind empties the phones' style files whenever Metro starts, and an app without them still bundles.
   const { bundle } = JSON.parse(read(folder, 'metadata.json')).fileMetadata[platform];
   assert.ok(

@@ -1,4 +1,4 @@
-// One file for each platform, so that each of Jest's two workers compiles React Native once.
+// One file, so that Jest sets up its sandbox once for each platform.
 import './journeys/sign-in';
 import './journeys/core-jobs';
 import './journeys/offline';
