@@ -3,11 +3,11 @@ import { launchOptions } from './scripts/lib/chromium.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
-  workers: 2,
+  workers: 1,
   fullyParallel: true,
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { launchOptions: launchOptions(), actionTimeout: 15_000 },
+  use: { launchOptions: launchOptions({ light: true }), actionTimeout: 15_000 },
 });

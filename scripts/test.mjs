@@ -7,7 +7,7 @@ import { install } from './lib/install.mjs';
 import { root } from './lib/run.mjs';
 import { missingTools, TOOLS } from './lib/test-tools.mjs';
 
-/** The longest first, since two run side by side. */
+/** The longest first, since two run side by side. Each has one worker. */
 const SUITES = [
   {
     name: 'browser',
@@ -43,11 +43,17 @@ await buildServer();
 const waiting = SUITES.filter(({ name }) => named.length === 0 || named.includes(name));
 const results = [];
 
+// More room for short-lived garbage and fewer helper threads: compilers and test runners then use less processor time.
+const env = {
+  ...process.env,
+  NODE_OPTIONS: `--max-semi-space-size=64 --v8-pool-size=1 ${process.env.NODE_OPTIONS ?? ''}`,
+};
+
 async function runSuite({ name, needs, command }) {
   if (missing.includes(needs)) return { name, outcome: 'skipped', note: TOOLS[needs].advice };
   console.log(`Started: ${name}`);
   const started = performance.now();
-  const child = spawn(command, { cwd: root, shell: true, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(command, { cwd: root, shell: true, env, stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
   const [code] = await once(child, 'close');
