@@ -98,6 +98,27 @@ test('Acceptance check 3: Booking limit', async ({ laundry }) => {
   expect(await washer.bookings()).toMatchObject([{ starts_at: friday('12:00') }]);
 });
 
+test('a booking off the changed slots stays one’s own, on the day that a reload keeps', async ({
+  laundry,
+}) => {
+  const { house, washer, anna, visit } = laundry;
+  await washer.book(anna, friday('10:00'));
+  const page = await visit(anna, 'bookings');
+  await button(page, /^Friday 15 January, 6 free/).click();
+  await house.administrator.ok.patch(washer.path, { slot_minutes: 90 });
+  await page.reload();
+  await expect(button(page, 'Friday 15 January, 08:00–09:30, Free')).toBeVisible();
+  await expect(button(page, 'Friday 15 January, 10:00–12:00, Yours')).toHaveCount(1);
+  await expect(button(page, /, Taken$/)).toHaveCount(0);
+
+  // The limit is reached elsewhere while the dialog is open, so the server refuses.
+  await button(page, 'Friday 15 January, 08:00–09:30, Free').click();
+  await washer.book(anna, friday('14:00'));
+  await button(dialog(page), 'Book').click();
+  await expect(page.getByRole('alert')).toContainText('reached its limit of future bookings here (2)');
+  await expect(button(dialog(page), 'Book')).toHaveCount(0);
+});
+
 test('Acceptance check 4: Cancel cut-off', async ({ laundry }) => {
   const { washer, anna, visit } = laundry;
   await washer.book(anna, at('2027-01-11', '14:00'));

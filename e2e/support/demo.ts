@@ -1,8 +1,17 @@
 import { contextOf } from '../../backend/core/context';
 import { seedDemo } from '../../backend/demo';
 import { startTestServer } from '../../backend/test/support/server';
-import { MONDAY, openAt } from './bookings';
+import { MONDAY } from './bookings';
 import { test as base, webFolder } from './fixtures';
+
+/** Runs in the page. Playwright's own clock would also fake the frames, which an audit must wait for. */
+function shiftDate(ahead) {
+  const { now } = Date;
+  Date.now = () => now() + ahead;
+  window.Date = new Proxy(Date, {
+    construct: (Real, args) => (args.length > 0 ? new Real(...args) : new Real(Date.now())),
+  });
+}
 
 /** Tests on the demo's people and content, so that every screen is full. */
 export const test = base.extend({
@@ -29,8 +38,13 @@ export const test = base.extend({
     const idIn = (table, column, value) =>
       server.db.selectFrom(table).select('id').where(column, '=', value).executeTakeFirstOrThrow();
     const { id } = await idIn('properties', 'type', 'coop');
-    await provide(async (name, viewport) =>
-      openAt(server, open, await idIn('users', 'email', `${name}@example.dk`), `/p/${id}/home`, { viewport }),
-    );
+    await provide(async (name, viewport) => {
+      const page = await open(await idIn('users', 'email', `${name}@example.dk`), 'about:blank', {
+        viewport,
+      });
+      await page.addInitScript(shiftDate, Date.parse(MONDAY) - Date.now());
+      await page.goto(`/p/${id}/home`);
+      return page;
+    });
   },
 });

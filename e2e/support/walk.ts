@@ -10,11 +10,17 @@ function press(page, name) {
     .click();
 }
 
-/** As a link would, without loading the app again. */
-const follow = (page, address) =>
-  page.evaluate((address) => {
-    history.pushState(null, '', location.pathname.split('/').slice(0, 3).join('/') + address);
-    dispatchEvent(new PopStateEvent('popstate'));
+/** As a link would. A detour past no property first drops the screens behind, which would slow every check. */
+export const follow = (page, address) =>
+  page.evaluate(async (address) => {
+    const property = location.pathname.split('/').slice(0, 3).join('/');
+    function visit(path) {
+      history.pushState(null, '', path);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }
+    visit('/p/none/home');
+    while (location.pathname !== '/properties') await new Promise((resolve) => setTimeout(resolve, 10));
+    visit(property + address);
   }, address);
 
 /** Follows the calls under way, to tell when a step has had its whole effect. */

@@ -1,4 +1,5 @@
 import { field } from './fixtures';
+import { follow } from './walk';
 
 /**
  * Every screen and dialog, as walks through the demo. A step is an address in the open property (`/board`),
@@ -20,6 +21,7 @@ export const BOARD_MEMBER = [
     pass(/^Tuesday 12 January/), /, Yours$/, CLOSE, 'Show the month', pass('Next month'), /Can be booked from/, CLOSE,
     'Festlokale', pass(/, Free$/), pass('Book'), /, Free$/, CLOSE,
     /^My bookings/, 'Cancel', CLOSE, refuse('**/calendar.ics', 404, 'not_found'), 'Add to calendar', CLOSE,
+  (page) => follow(page, `/bookings?${page.url().match(/resource=[^&]+/)}&at=2030`), CLOSE,
   '/invoices', 'History', 'Export', CLOSE, 'Who approves', BACK, pass('For me'),
     /Hansen VVS/, /Compare$/, CLOSE, 'Approve', CLOSE, pass('Reject'), 'Reject', CLOSE, 'Full screen', CLOSE,
   '/sign', 'Check a copy', CLOSE, /Referat af bestyrelsesmøde/, 'Decline', CLOSE, BACK,
@@ -43,19 +45,12 @@ export const ADMINISTRATOR = [
   '/resources', /^Vaskemaskine 1/, 'Reopen', CLOSE, 'Cancel', CLOSE, 'Edit', BACK, 'Close for a period',
   '/members', /^Grethe/, /^Remove from/, CLOSE, BACK, pass('Invite'), /^Unit: /, '1A',
   '/units', '1A', CLOSE, 'Add units',
-  pass('/contact'), /Trappevasken/, 'Close request', CLOSE,
-  '/settings', /^Create another/,
+  '/contact', /Trappevasken/, 'Close request', CLOSE,
+  pass('/bookings'), /, Taken, /, CLOSE, '/more', '/settings', /^Create another/,
   // A new property, where everything is empty.
   type('Name of the property', 'E/F Kastanjehaven'), pass(/^Owner association/), 'Create property',
   '/bookings', '/resources/new', '/invoices/00000000-0000-4000-8000-000000000000',
-  pass(goOffline), '/events',
-];
-
-// prettier-ignore
-export const WIDE = [
-  '/bookings',
-  pass('/invoices'), /Hansen VVS/,
-  pass('/sign'), /Referat af bestyrelsesmøde/,
+  pass('/home'), pass(goOffline), 'Events',
 ];
 
 export const wayIn = (server, email) => [
@@ -63,7 +58,9 @@ export const wayIn = (server, email) => [
   type('Your e-mail', email),
   'Sign in',
   pass(async (page) => field(page, 'Code').fill(await server.lastCode(email))),
+  refuse('**/api/me', 404, 'not_found'),
   'Continue',
+  'Try again',
   type('Full name', 'Ny Beboer'),
   'Continue',
 ];
