@@ -15,16 +15,16 @@ const SUITES = [
     command: 'node scripts/build.mjs && node scripts/check-first-screen.mjs && npx playwright test',
   },
   { name: 'process', needs: 'postgresql', command: 'npx vitest run --project process' },
+  { name: 'phone', command: 'cd frontend && npx jest' },
+  { name: 'postgres', needs: 'postgresql', command: 'npx vitest run --project postgres' },
+  { name: 'embedded', command: 'npx vitest run --project embedded' },
   {
     name: 'phone-bundles',
     command: 'node scripts/check-phone-config.mjs && node scripts/export-phone-bundles.mjs',
   },
-  { name: 'phone', command: 'cd frontend && npx jest' },
-  { name: 'postgres', needs: 'postgresql', command: 'npx vitest run --project postgres' },
-  { name: 'embedded', command: 'npx vitest run --project embedded' },
-  { name: 'unit', command: 'npx vitest run --project unit' },
   { name: 'lint', command: 'npm run --silent lint && npx prettier --check --log-level warn .' },
   { name: 'types', command: 'npx tsc -p . && npx tsc -p frontend' },
+  { name: 'unit', command: 'npx vitest run --project unit' },
 ];
 
 const named = process.argv.slice(2);
@@ -36,8 +36,7 @@ if (unknown.length > 0) {
   process.exit(1);
 }
 
-await install();
-const missing = missingTools();
+const [missing] = await Promise.all([missingTools(), install()]);
 await buildServer();
 
 const waiting = SUITES.filter(({ name }) => named.length === 0 || named.includes(name));
