@@ -93,7 +93,7 @@ export function WeekLayout({ today, badges, onSlot, ...choice }: Props) {
                 </View>
               ))
             ) : (
-              <View className="grow items-center justify-center rounded-xl bg-page p-1">
+              <View className="grow items-center rounded-xl bg-page px-1 py-3">
                 <Text variant="small" className="text-center">
                   {date < today ? t('states.past') : words.opens(date, 'dayShort')}
                 </Text>

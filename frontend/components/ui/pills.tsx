@@ -22,7 +22,7 @@ export function Pills<Value>({ className, scroll, even, ...choice }: Props<Value
     <Choices
       {...choice}
       className={cn('flex-row gap-2', !scroll && ['flex-wrap', className])}
-      classOf={(chosen) => cn(classOf(chosen), even && 'grow basis-[2.75rem] px-0')}
+      classOf={(chosen) => cn(classOf(chosen), even && 'min-w-[2.75rem] grow basis-[14%] px-0')}
     >
       {({ label }, chosen) => (
         <Text variant="label" className={chosen ? 'text-card' : 'text-soft'}>
