@@ -13,7 +13,7 @@ sharp.cache(false);
 /** Most photos pass through a few lines at a time. One that must be turned is laid out whole on disk, so it is shrunk first. */
 const LONGEST_TURNED_EDGE = 4_096;
 /** A progressive JPEG or an interlaced PNG is held whole before anything can be done to it. */
-const MOST_PROGRESSIVE_PIXELS = 25_000_000;
+const MOST_MEGABYTES_HELD = 54;
 const LONGEST_EDGE = 20_000;
 
 /** Prints why it failed, if it did. From a file of `tiles`, a photo is turned without being held in memory. */
@@ -30,13 +30,21 @@ const REDRAW = `(sharp, { location, target, png, edge, tiles, orientation }) => 
   await (png ? photo.png() : photo.jpeg({ quality: 88, optimiseCoding: false })).toFile(target);
 })().catch(console.log)`;
 
+/** A PNG's encoder needs room too. A JPEG is held as two bytes a sample, and subsampling halves its colour. */
+function bytesPerPixel({ format, channels, depth, chromaSubsampling }: Metadata): number {
+  if (format === 'png') return (channels + 1) * (depth === 'ushort' ? 2 : 1);
+  return 2 * (chromaSubsampling?.startsWith('4:2') ? channels - 1 : channels);
+}
+
 /** Reads the header only, so a refusal is quick. */
 async function inspect(location: string): Promise<Metadata> {
   const found = await sharp(location, { limitInputPixels: false })
     .metadata()
     .catch(() => undefined);
   if (!found) throw new Refusal('unsupported_type');
-  const most = found.isProgressive ? MOST_PROGRESSIVE_PIXELS : MAX_IMAGE_PIXELS;
+  const most = found.isProgressive
+    ? Math.floor(MOST_MEGABYTES_HELD / bytesPerPixel(found)) * 1e6
+    : MAX_IMAGE_PIXELS;
   if (found.width * found.height > most)
     throw new Refusal('too_large', { limit: `${most / 1e6} megapixels` });
   if (Math.max(found.width, found.height) > LONGEST_EDGE)

@@ -91,7 +91,12 @@ test('someone who belongs to no property cannot upload', async () => {
 test('an image with too many pixels is refused from its header, and only one that must be turned is shrunk', async () => {
   const refusalOf = async (photo) => (await resident.upload(await photo.toBuffer(), 'stor.jpg')).body.message;
   expect(await refusalOf(makePhoto(8_001, 8_000).jpeg({ optimiseCoding: false }))).toContain('64 megapixels');
-  expect(await refusalOf(makePhoto(5_001, 5_000).jpeg({ progressive: true }))).toContain('25 megapixels');
+  for (const [encode, limit] of [
+    [(photo) => photo.jpeg({ progressive: true }), '13 megapixels'],
+    [(photo) => photo.jpeg({ progressive: true, chromaSubsampling: '4:4:4' }), '9 megapixels'],
+    [(photo) => photo.png({ progressive: true, compressionLevel: 1 }), '13 megapixels'],
+  ])
+    expect(await refusalOf(encode(makePhoto(4_001, 3_250)))).toContain(limit);
   expect(await refusalOf(makePhoto(20_001, 8))).toContain('20000 pixels');
   for (const [orientation, size] of [
     [1, { width: 8_192, height: 16 }],
