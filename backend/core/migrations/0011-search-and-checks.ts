@@ -6,6 +6,13 @@ create index on documents using gin (title_key gin_trgm_ops) with (fastupdate = 
 create index on invoices using gin (supplier_key gin_trgm_ops) with (fastupdate = off);
 create index on invoices using gin (number_key gin_trgm_ops) with (fastupdate = off);
 
+-- One or two characters make no trigram.
+create function short_parts(whole text) returns text[] language sql immutable strict parallel safe cost 500
+return array(select substr(whole, start, size) from generate_series(1, length(whole)) start, generate_series(1, 2) size);
+create index on documents using gin (short_parts(title_key)) with (fastupdate = off);
+create index on invoices using gin (short_parts(supplier_key)) with (fastupdate = off);
+create index on invoices using gin (short_parts(number_key)) with (fastupdate = off);
+
 -- So that a search for a supplier does not add up its history.
 create table invoice_supplier_totals (
   property_id uuid not null references properties,
