@@ -10,17 +10,23 @@ import { page, PAGE_LIMIT, readCursor } from '../../core/paging';
 export const selectEvents = ({ db, property, user, now }: MemberCall) =>
   db
     .selectFrom('events')
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('attendances')
+        .select([
+          sql<number>`count(*)`.as('attendee_count'),
+          sql<boolean>`count(*) filter (where user_id = ${user.id}) > 0`.as('joined'),
+        ])
+        .whereRef('event_id', '=', 'events.id')
+        .as('attendance'),
+    )
     .selectAll()
-    .select([
+    .select(
       sql<EventSummary['phase']>`
         case when starts_at > ${now} then 'upcoming' when ends_at > ${now} then 'ongoing' else 'over' end`.as(
         'phase',
       ),
-      sql<number>`(select count(*) from attendances where event_id = events.id)`.as('attendee_count'),
-      sql<boolean>`(select count(*) > 0 from attendances where event_id = events.id and user_id = ${user.id})`.as(
-        'joined',
-      ),
-    ])
+    )
     .where('property_id', '=', property.id);
 
 /** As a subquery, its value is hidden from the planner, which then keeps one plan instead of making one at each call. */
