@@ -19,6 +19,6 @@ export const statusRoutes = (demo: boolean) => [
     url: '/openapi.json',
     summary: 'This document',
     response: z.looseObject({}),
-    handle: async (_call, { request }) => new RawJson(JSON.stringify(request.server.swagger())),
+    handle: async (_call, { request }) => new RawJson(Buffer.from(JSON.stringify(request.server.swagger()))),
   }),
 ];

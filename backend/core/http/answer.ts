@@ -5,10 +5,12 @@ import type { FastifyReply } from 'fastify';
 import { noteSpent } from '../memory';
 import { Download, RawJson, type Route } from './route';
 
-/** A handler's result as JSON text, a download, or null for no content. */
-export function serialise(route: Route, result: unknown): Download | string | null {
+/** A download, JSON as text or bytes, or null for no content. */
+export type Serialised = Download | string | Buffer | null;
+
+export function serialise(route: Route, result: unknown): Serialised {
   if (result instanceof Download) return result;
-  if (result instanceof RawJson) return result.text;
+  if (result instanceof RawJson) return result.bytes;
   return route.response ? JSON.stringify(route.response.parse(result)) : null;
 }
 
@@ -18,10 +20,10 @@ function attachment(name: string): string {
   return contentDisposition(safe, { fallback: safe.replace(/[^ -~]|%/g, '_') });
 }
 
-export function send(reply: FastifyReply, route: Route, answer: Download | string | null): FastifyReply {
+export function send(reply: FastifyReply, route: Route, answer: Serialised): FastifyReply {
   reply.header('cache-control', 'no-store');
   if (answer === null) return reply.code(204).send();
-  if (typeof answer === 'string') {
+  if (!(answer instanceof Download)) {
     return reply
       .code(route.status ?? 200)
       .type('application/json; charset=utf-8')

@@ -13,9 +13,9 @@ export class Download {
   ) {}
 }
 
-/** JSON that a hot path has written itself, to the shape of the route's `response`. */
+/** JSON that a busy read has written itself, to the shape of the route's `response`. */
 export class RawJson {
-  constructor(readonly text: string) {}
+  constructor(readonly bytes: Buffer) {}
 }
 
 export interface Input<Query = unknown, Body = unknown> {

@@ -7,11 +7,11 @@ import { contextOf, inTransaction, type Call, type Runtime, type UserCall } from
 import { Refusal } from '../errors';
 import { once } from '../idempotency';
 import type { LockMode } from '../locks';
-import { send, serialise } from './answer';
+import { send, serialise, type Serialised } from './answer';
 import { describeRoute } from './openapi';
 import type { RateLimiter } from './rate-limit';
 import { localeOf } from './request-locale';
-import type { Download, Input, Route } from './route';
+import type { Input, Route } from './route';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const NO_SUCH_ID = '00000000-0000-0000-0000-000000000000';
@@ -99,7 +99,7 @@ export function serveRoute(runtime: Runtime, limiter: RateLimiter, route: Route)
     const call = callOf(runtime, request);
     const query = checked(route.query, request.query);
     const input = { id: idOf(request), query, body: checked(route.body, request.body), request, reply };
-    let answer: Download | string | null;
+    let answer: Serialised;
     if (route.access === 'public') answer = serialise(route, await route.handle(call, input, undefined));
     else if (!request.user) throw new Refusal('unauthenticated');
     else
