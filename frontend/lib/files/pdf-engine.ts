@@ -40,6 +40,8 @@ export const openPdf = ({ pdfjs, worker }: PdfEngine, data: Uint8Array): Pdfjs.P
     verbosity: pdfjs.VerbosityLevel.ERRORS,
     cMapUrl: `${HOME}/cmaps/`,
     iccUrl: `${HOME}/iccs/`,
+    // A device without Helvetica or Arial would squeeze another font into their widths.
+    useSystemFonts: false,
     standardFontDataUrl: `${HOME}/fonts/`,
     wasmUrl: `${HOME}/wasm/`,
   });
