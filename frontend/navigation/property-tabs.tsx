@@ -61,7 +61,7 @@ export function PropertyTabs({ place }: { place: Place }) {
               </Tabs.Screen>
             ))}
           </Tabs.Navigator>
-          <Toast className="bottom-36" />
+          <Toast />
         </View>
       </SectionsContext>
     </PropertyContext>

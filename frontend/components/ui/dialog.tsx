@@ -17,7 +17,7 @@ interface DialogProps {
   icon?: IconName;
   tone?: Tone;
   children?: ReactNode;
-  /** Reaches the window's edges, for content that needs all of a small phone's width. */
+  /** Gives up its padding, and on the smallest phones its margins, for content that needs the width. */
   bleeds?: boolean;
   onClose(): void;
 }
@@ -37,7 +37,7 @@ export function Dialog({ title, text, icon, tone, children, bleeds, onClose }: D
             <View
               className={cn(
                 'w-full max-w-[420px] gap-3.5 rounded-3xl border border-line bg-card p-5',
-                bleeds && 'px-0.5',
+                bleeds && 'max-w-[22.375rem] px-0.5',
               )}
             >
               {icon && <IconTile round icon={icon} tone={tone} />}

@@ -1,11 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSidebarWidth } from '@/hooks/use-sidebar-width';
+import { cn } from '@/lib/cn';
+import { useIsWide } from '@/lib/theme';
 import { useToast } from '@/store/toast';
 import { Icon } from './icon';
 import { Text } from './text';
 
-/** Floats at the foot of its parent, and lets taps through to what lies under it. */
-export function Toast({ className }: { className: string }) {
+/** Floats over the content, above the bars at its foot, and lets taps through to what lies under it. */
+export function Toast() {
+  const wide = useIsWide();
+  const sidebar = useSidebarWidth();
   const message = useToast((state) => state.message);
   useEffect(() => {
     // iOS has no live regions.
@@ -15,8 +20,8 @@ export function Toast({ className }: { className: string }) {
     <View
       role="status"
       aria-live="polite"
-      style={{ pointerEvents: 'none' }}
-      className={`absolute inset-x-4 items-center ${className}`}
+      style={{ pointerEvents: 'none', marginLeft: wide ? sidebar : 0 }}
+      className={cn('absolute inset-x-4 items-center', wide ? 'bottom-24' : 'bottom-36')}
     >
       {message ? (
         <View className="max-w-full flex-row items-center gap-2.5 rounded-xl bg-ink px-4 py-3">
