@@ -2,9 +2,10 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { addDocument } from '../backend/test/support/documents';
-import { addResource } from '../backend/test/support/laundry';
+import { addResource, at } from '../backend/test/support/laundry';
 import { makePdf } from '../backend/test/support/samples';
 import { startTestServer } from '../backend/test/support/server';
+import { friday, MONDAY, openAt } from './support/bookings';
 import { button, DESKTOP, expect, field, signInByMail, tab, test, text, webFolder } from './support/fixtures';
 import { lineTo } from './support/line';
 
@@ -77,6 +78,55 @@ test('Acceptance check 11: Offline', async ({ server, open }) => {
   await page.context().setOffline(false);
   await expect(text(page, BANNER)).toHaveCount(0);
   await expect(button(page, /, Free$/).first()).toBeEnabled();
+});
+
+test('lists that were never opened show offline, and Home drops what is over', async ({ server, open }) => {
+  server.clock.set(MONDAY);
+  const house = await server.building();
+  const { ok } = house.administrator;
+  const mette = await house.add('board', '1A');
+  const [washer, dryer] = [await addResource(house), await addResource(house, { name: 'Dryer' })];
+  await washer.book(mette, at('2027-01-11', '12:00'));
+  await dryer.book(mette, friday('10:00'));
+  await ok.patch('/me', { phone: '+45 20 30 40 50' });
+  await ok.post(`${house.path}/posts`, { title: 'Vandet lukkes', body: 'Torsdag fra 9' });
+  const party = { starts_at: friday('18:00'), ends_at: friday('22:00'), description: 'Tag en ret med' };
+  await ok.post(`${house.path}/events`, { title: 'Fællesspisning', ...party });
+  await addDocument(house, { title: 'Husorden' });
+  const page = await openAt(server, open, mette, `/p/${house.id}/home`, { viewport: DESKTOP });
+  await savedLists(page).toContain('/accounts');
+
+  await page.context().setOffline(true);
+  await expect(button(page, /^Washer/)).toBeVisible();
+  await page.clock.fastForward('04:00:00');
+  await expect(button(page, /^Dryer/)).toBeVisible();
+  for (const name of [
+    'Bookings',
+    'Board',
+    'Events',
+    'Documents',
+    'Sign',
+    'Invoices',
+    'Accounts',
+    'Contact',
+  ]) {
+    await tab(page, name).click();
+    await expect(page).toHaveURL(new RegExp(`/${name}`, 'i'));
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    expect(await text(page, 'This needs a connection').count(), name).toBe(0);
+  }
+  await expect(page.getByRole('link', { name: /^Call .*20\s30\s40\s50/ })).toBeEnabled();
+
+  await tab(page, 'Bookings').click();
+  await page.getByRole('radio', { name: 'Dryer' }).click();
+  await expect(button(page, 'Friday 15 January, 10:00–12:00, Yours')).toBeDisabled();
+  await expect(text(page, /^These times are from Monday.11.January/)).toBeVisible();
+  await tab(page, 'Board').click();
+  await button(page, /Vandet lukkes/).click();
+  await expect(page.getByRole('heading', { name: 'Comments' })).toBeVisible();
+  await tab(page, 'Events').click();
+  await button(page, /Fællesspisning/).click();
+  await expect(text(page, 'Tag en ret med')).toBeVisible();
 });
 
 test('a server that is down at launch or during a refresh signs nobody out, and loses no draft', async ({

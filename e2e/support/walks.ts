@@ -50,7 +50,7 @@ export const ADMINISTRATOR = [
   // A new property, where everything is empty.
   type('Name of the property', 'E/F Kastanjehaven'), pass(/^Owner association/), 'Create property',
   '/bookings', '/resources/new', '/invoices/00000000-0000-4000-8000-000000000000',
-  pass('/home'), pass(goOffline), 'Events',
+  pass('/home'), pass(goOffline), '/members',
 ];
 
 export const wayIn = (server, email) => [

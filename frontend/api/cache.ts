@@ -1,7 +1,7 @@
 /** One cache for each sign-in, saved on the device so that lists show offline. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryCache, QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import { Failure } from '@/lib/failure';
 import { useSession } from '@/store/session';
@@ -34,11 +34,15 @@ function firstPages(data: unknown): unknown {
     : data;
 }
 
+/** The app cannot start offline without the user, and a draft cannot be read again. */
+const rank = ({ queryKey: [first, second] }: { queryKey: QueryKey }): number =>
+  Number(first === 'me' || second === 'draft');
+
 /** The newest answers that fit. A failed refresh does not make the saved answer a failure. */
 function serialize(saved: PersistedClient): string {
   let room = MOST_CHARACTERS;
   const queries = saved.clientState.queries
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => rank(b) - rank(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .flatMap((query) => {
       const data = firstPages(query.state.data);
       const size = JSON.stringify(data).length;

@@ -1,12 +1,17 @@
 import type { NewPost, NewPostComment, Post, PostComment } from '@resident/contract/schemas';
 import { useQueryClient } from '@tanstack/react-query';
 import { useProperty } from '@/lib/property';
-import { keyOf, usePages, useRead } from './use-read';
+import { keyOf, usePages, useRead, useSavedRows } from './use-read';
 import { useWrite } from './use-write';
 
 export const usePosts = () => usePages<Post>(`${useProperty().path}/posts`);
 
-export const usePost = (id: string) => useRead<Post>(`/posts/${id}`);
+/** Its row on the board stands in until the answer comes. */
+export function usePost(id: string) {
+  const { data, error, refetch } = useRead<Post>(`/posts/${id}`);
+  const listed = useSavedRows<Post>('posts').find((post) => post.id === id);
+  return { data: data ?? listed, error, refetch };
+}
 
 export const useComments = (postId: string) => usePages<PostComment>(`/posts/${postId}/comments`);
 

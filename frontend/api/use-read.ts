@@ -1,11 +1,18 @@
 import type { List } from '@resident/contract/schemas';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useInView } from '@/lib/in-view';
 import { useProperty } from '@/lib/property';
 import { client } from './client';
 
-type Params = Record<string, string | number | boolean | undefined>;
+export type Params = Record<string, string | number | boolean | undefined>;
 
 interface ReadOptions {
   params?: Params;
@@ -22,6 +29,21 @@ export const keyOf = (propertyId: string, path: string, params: Params = {}) =>
 export const get = async <Data>(path: string, params?: Params, signal?: AbortSignal): Promise<Data> =>
   (await client.get<Data>(path, { params, signal })).data;
 
+export const readOf = <Data>(propertyId: string, path: string, params?: Params) =>
+  queryOptions({
+    queryKey: keyOf(propertyId, path, params),
+    queryFn: ({ signal }) => get<Data>(path, params, signal),
+  });
+
+export const pagesOf = <Item, Extra = unknown>(propertyId: string, path: string, params?: Params) =>
+  infiniteQueryOptions({
+    queryKey: [...keyOf(propertyId, path, params), 'pages'],
+    queryFn: ({ pageParam, signal }) =>
+      get<List<Item> & Extra>(path, { ...params, cursor: pageParam ?? undefined }, signal),
+    initialPageParam: null as string | null,
+    getNextPageParam: (last) => last.next_cursor,
+  });
+
 /** Only the screen in view listens, so coming back to a screen reads its data again. */
 function useSharedOptions({ enabled, refetchInterval, search }: ReadOptions) {
   return {
@@ -34,21 +56,13 @@ function useSharedOptions({ enabled, refetchInterval, search }: ReadOptions) {
 
 /** Reads from the open property. The answer is saved on the device for offline use. */
 export function useRead<Data>(path: string, options: ReadOptions = {}) {
-  return useQuery<Data>({
-    queryKey: keyOf(useProperty().id, path, options.params),
-    queryFn: ({ signal }) => get<Data>(path, options.params, signal),
-    ...useSharedOptions(options),
-  });
+  return useQuery({ ...readOf<Data>(useProperty().id, path, options.params), ...useSharedOptions(options) });
 }
 
 /** As `useRead`, for a list that comes in pages. `data` is the rows so far, and `first` the whole first page. */
 export function usePages<Item, Extra = unknown>(path: string, options: ReadOptions = {}) {
   const query = useInfiniteQuery({
-    queryKey: [...keyOf(useProperty().id, path, options.params), 'pages'],
-    queryFn: ({ pageParam, signal }) =>
-      get<List<Item> & Extra>(path, { ...options.params, cursor: pageParam ?? undefined }, signal),
-    initialPageParam: null as string | null,
-    getNextPageParam: (last) => last.next_cursor,
+    ...pagesOf<Item, Extra>(useProperty().id, path, options.params),
     ...useSharedOptions(options),
   });
   const { data, error, refetch, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage } = query;
@@ -60,4 +74,11 @@ export function usePages<Item, Extra = unknown>(path: string, options: ReadOptio
     isLoadingMore: isFetchingNextPage,
     loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
   };
+}
+
+/** The rows of one of the property's lists that the device holds. Asks the server nothing. */
+export function useSavedRows<Item>(list: string, params?: Params): Item[] {
+  const { id, path } = useProperty();
+  const saved = useQueryClient().getQueryData(pagesOf<Item>(id, `${path}/${list}`, params).queryKey);
+  return saved?.pages.flatMap((page) => page.items) ?? [];
 }

@@ -21,6 +21,7 @@ export const en = {
   showWeek: 'Show the week',
   pickDay: 'Pick a day',
   used: '{{used}} of {{max}} used',
+  savedGrid: 'These times are from {{moment}}. You need a connection to see which are free now.',
 
   minutes_one: '{{count}} minute',
   minutes_other: '{{count}} minutes',
@@ -156,6 +157,7 @@ export const da: typeof en = {
   showWeek: 'Vis ugen',
   pickDay: 'Vælg en dag',
   used: '{{used}} af {{max}} brugt',
+  savedGrid: 'Tiderne er hentet {{moment}}. Du skal være på nettet for at se, hvilke der er ledige nu.',
 
   minutes_one: '{{count}} minut',
   minutes_other: '{{count}} minutter',

@@ -7,6 +7,7 @@ export const en = {
   },
   vacant: 'Nobody has this role right now. Your message waits until someone does.',
   write: 'Write',
+  call: 'Call {{name}} on {{phone}}',
   writeTo: { administrator: 'Write to the administrator', caretaker: 'Write to the caretaker' },
   to: { administrator: 'To the administrator', caretaker: 'To the caretaker' },
   readers: {
@@ -47,6 +48,7 @@ export const da: typeof en = {
   },
   vacant: 'Der er ingen på posten lige nu. Din besked bliver gemt, til der kommer en.',
   write: 'Skriv',
+  call: 'Ring til {{name}} på {{phone}}',
   writeTo: { administrator: 'Skriv til administratoren', caretaker: 'Skriv til viceværten' },
   to: { administrator: 'Til administratoren', caretaker: 'Til viceværten' },
   readers: {

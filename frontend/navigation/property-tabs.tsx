@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SaveAhead } from '@/api/save-ahead';
 import { Toast } from '@/components/ui/toast';
 import { cn } from '@/lib/cn';
 import { inViewLayout } from '@/lib/in-view';
@@ -62,6 +63,7 @@ export function PropertyTabs({ place }: { place: Place }) {
             ))}
           </Tabs.Navigator>
           <Toast />
+          <SaveAhead />
         </View>
       </SectionsContext>
     </PropertyContext>

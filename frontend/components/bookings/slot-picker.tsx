@@ -5,11 +5,13 @@ import { dateOf } from '@resident/contract/time';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
+import { Notice } from '@/components/ui/notice';
 import { useBookingWords } from '@/hooks/use-booking-words';
 import { useShownGrid } from '@/hooks/use-shown-grid';
 import { useProperty } from '@/lib/property';
 import { bestDay, withOwnBookings, type ShownSlot } from '@/lib/slot-grid';
 import { useIsWide } from '@/lib/theme';
+import { useOnline } from '@/store/connection';
 import { InfoDialog } from './info-dialog';
 import { SlotDialog } from './slot-dialog';
 import { DayLayout, MonthLayout, WeekLayout } from './slot-layouts';
@@ -32,6 +34,7 @@ export function SlotPicker({ resource, grid, receivedAt, own, date, onDate, aske
   const { t } = useTranslation('bookings');
   const { units } = useProperty();
   const wide = useIsWide();
+  const online = useOnline();
   const words = useBookingWords();
   const ownGrid = useMemo(
     () => withOwnBookings(grid, own?.filter(({ resource_id }) => resource_id === resource.id) ?? []),
@@ -68,6 +71,13 @@ export function SlotPicker({ resource, grid, receivedAt, own, date, onDate, aske
 
   return (
     <>
+      {!online && (
+        <Notice
+          tone="neutral"
+          icon="clock"
+          text={t('savedGrid', { moment: words.moment(grid.now, 'weekday') })}
+        />
+      )}
       <Layout
         days={days}
         today={today}

@@ -1,4 +1,4 @@
-import type { EventDetail } from '@resident/contract/schemas';
+import type { EventDetail, EventSummary } from '@resident/contract/schemas';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
@@ -23,7 +23,8 @@ function Fact({ icon, text, detail }: { icon: IconName; text: string; detail?: s
   );
 }
 
-export function EventFacts({ event }: { event: EventDetail }) {
+/** Also shows a row of the list, which stands in until the whole event is there. */
+export function EventFacts({ event }: { event: EventSummary & Partial<EventDetail> }) {
   const { t } = useTranslation('events');
   const words = useWords();
   const { span } = useEventWords(event);
@@ -35,7 +36,9 @@ export function EventFacts({ event }: { event: EventDetail }) {
       {tag && <EventTag tag={tag} className="self-start" />}
       <Fact icon="clock" text={span} />
       {event.place ? <Fact icon="map-pin" text={event.place} /> : null}
-      <Fact icon="user" text={t('organiser', { name: words.person(event.creator_name) })} />
+      {event.creator_name !== undefined && (
+        <Fact icon="user" text={t('organiser', { name: words.person(event.creator_name) })} />
+      )}
       {booking?.status === 'active' && (
         <Fact
           icon="key"

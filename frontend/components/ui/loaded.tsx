@@ -33,7 +33,7 @@ export function NotLoaded({ query }: { query: Omit<Loadable<unknown>, 'data'> })
     <EmptyState
       icon={offline ? 'wifi-off' : 'alert-circle'}
       tone="neutral"
-      title={t(offline ? 'notSaved' : 'cannotShow')}
+      title={t(offline ? 'needsConnection' : 'cannotShow')}
       text={messageOf(query.error, locale)}
     >
       <Button variant="outline" icon="refresh-cw" label={t('retry')} onPress={query.refetch} />
