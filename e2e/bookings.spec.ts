@@ -145,15 +145,30 @@ test('a booking goes to the calendar, and repeats next week', async ({ laundry }
   await expect(dialog(page)).toHaveCount(0);
 });
 
+const loseNextAnswer = (page) =>
+  page.route('**/api/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+test('a booking whose answer was lost is confirmed once the connection is back', async ({ laundry }) => {
+  const page = await laundry.visit(laundry.anna, 'bookings', { viewport: DESKTOP });
+  await loseNextAnswer(page);
+  await button(page, 'Friday 15 January, 10:00–12:00, Free').click();
+  await button(dialog(page), 'Book').click();
+  await expect(text(page, 'Booked: Washer, Friday 15 January, 10:00–12:00')).toBeVisible();
+  await expect(dialog(page)).toHaveCount(0);
+});
+
 test('a lost answer, or the same booking from another device, ends as the user’s own', async ({
   laundry,
 }) => {
   const { washer, anna, visit } = laundry;
   const page = await visit(anna, 'bookings', { viewport: DESKTOP });
-  await page.route('**/api/bookings', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await loseNextAnswer(page);
   await button(page, 'Friday 15 January, 10:00–12:00, Free').click();
+  await page.route('**/slots', (route) => route.abort());
   await button(dialog(page), 'Book').click();
   await button(dialog(page), 'Try again').click();
+  await expect(dialog(page)).toHaveCount(0);
+  await page.unroute('**/slots');
   await expect(button(page, 'Friday 15 January, 10:00–12:00, Yours')).toBeVisible();
 
   await button(page, 'Friday 15 January, 12:00–14:00, Free').click();

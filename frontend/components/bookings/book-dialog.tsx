@@ -1,6 +1,6 @@
 import { describe } from '@resident/contract/errors';
 import { cancelDeadline } from '@resident/contract/slots';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBook } from '@/api/bookings';
@@ -8,7 +8,7 @@ import { ConfirmDialog } from '@/components/ui/dialog';
 import { FailureNotice, Notice } from '@/components/ui/notice';
 import { useBookingWords } from '@/hooks/use-booking-words';
 import { useLastResource } from '@/hooks/use-last-resource';
-import { hasCode, messageOf } from '@/lib/failure';
+import { hasCode, isTransient, messageOf } from '@/lib/failure';
 import { useProperty } from '@/lib/property';
 import { useGo } from '@/navigation/use-go';
 import { toast } from '@/store/toast';
@@ -32,18 +32,27 @@ export function BookDialog({ resource, grid, slot, now, onClose }: SlotDialogPro
   const { error } = book;
   const text = words.period(slot);
 
+  function onSuccess(): void {
+    lastResource.save(resource.id);
+    toast(t('booked', { name, period: words.span(slot.starts_at, slot.ends_at) }));
+    onClose();
+  }
+
+  // The answer was lost, but the grid has since been read again.
+  const wentThrough =
+    isTransient(error) &&
+    grid.days.some(({ slots }) =>
+      slots.some(({ starts_at, state }) => starts_at === slot.starts_at && state === 'mine'),
+    );
+  const finish = useEffectEvent(onSuccess);
+  useEffect(() => void (wentThrough && finish()), [wentThrough]);
+
   if (hasCode(error, 'slot_taken') || hasCode(error, 'resource_closed')) {
     return (
       <InfoDialog icon="clock" tone="bad" title={t('notBooked')} text={text} onClose={onClose}>
         <FailureNotice error={error} />
       </InfoDialog>
     );
-  }
-
-  function onSuccess(): void {
-    lastResource.save(resource.id);
-    toast(t('booked', { name, period: words.span(slot.starts_at, slot.ends_at) }));
-    onClose();
   }
 
   function showMine(): void {
@@ -73,7 +82,6 @@ export function BookDialog({ resource, grid, slot, now, onClose }: SlotDialogPro
       {...action}
       busy={book.isPending}
       error={refused || unitProblem ? undefined : error}
-
       onClose={onClose}
     >
       <UnitChoice

@@ -32,12 +32,7 @@ export function MyBookings({ header }: { header: ReactNode }) {
           </>
         }
         renderItem={(booking) => (
-          <BookingCard
-            booking={booking}
-            now={now}
-
-            onCancel={() => setCancelling(booking)}
-          />
+          <BookingCard booking={booking} now={now} onCancel={() => setCancelling(booking)} />
         )}
         empty={
           <EmptyState icon="clock" title={t('noBookings')} text={t('noBookingsText')}>
