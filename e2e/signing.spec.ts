@@ -68,6 +68,9 @@ test('Acceptance check 9: Signature tamper check, with bytes changed on disk', a
   await button(after, 'Reload').click();
   await expect(text(after, 'Same file as was sent')).toBeVisible();
   await expect(field(after, 'Your full name')).toHaveValue('My Name');
+  await expect(text(after, 'You are signed in as Ole Vik')).toBeVisible();
+  await field(after, 'Your full name').fill('ole v');
+  await expect(text(after, 'You are signed in as')).toHaveCount(0);
   await signAs(after, 'Ole Vik');
   await expect(text(after, '1 of 2 signed')).toBeVisible();
 });

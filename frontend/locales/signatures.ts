@@ -55,6 +55,7 @@ export const en = {
   reload: 'Reload',
 
   fullName: 'Your full name',
+  otherName: 'You are signed in as {{name}}. Both names are kept with the signature.',
   sign: 'Sign',
   signed: 'You have signed',
   decline: 'Decline',
@@ -168,6 +169,7 @@ export const da: typeof en = {
   reload: 'Genindlæs',
 
   fullName: 'Dit fulde navn',
+  otherName: 'Du er logget ind som {{name}}. Begge navne gemmes sammen med underskriften.',
   sign: 'Underskriv',
   signed: 'Du har underskrevet',
   decline: 'Afvis',

@@ -1,6 +1,8 @@
 import { describe } from '@resident/contract/errors';
 import { CONSENT } from '@resident/contract/signing';
+import { matchKey } from '@resident/contract/text';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CheckboxField } from '@/components/form/choice-field';
@@ -8,6 +10,7 @@ import { TextField } from '@/components/form/text-field';
 import { Button } from '@/components/ui/button';
 import { FailureNotice, Notice } from '@/components/ui/notice';
 import { useLocale } from '@/lib/i18n';
+import { useProperty } from '@/lib/property';
 import { DeclineDialog } from './decline-dialog';
 import type { Signing } from './use-signing';
 
@@ -16,6 +19,15 @@ interface Props {
   signing: Signing;
   /** The document is on screen, and its hash is known. */
   ready: boolean;
+}
+
+/** Any name is taken as typed. A spouse on a shared tablet should still know whose signature this becomes. */
+function OtherName({ form }: Pick<Signing, 'form'>) {
+  const { t } = useTranslation('signatures');
+  const name = useProperty().user.display_name;
+  const typed = useWatch({ control: form.fields.control, name: 'typed_name' });
+  if (matchKey(name).startsWith(matchKey(typed))) return null;
+  return <Notice tone="waiting" icon="user" text={t('otherName', { name })} />;
 }
 
 export function SignForm({ id, signing: { form, changed, reload }, ready }: Props) {
@@ -43,6 +55,7 @@ export function SignForm({ id, signing: { form, changed, reload }, ready }: Prop
           className="shrink grow basis-80"
         />
       </View>
+      <OtherName form={form} />
       {changed && <Notice tone="bad" text={describe({ code: 'doc_changed' }, locale)} />}
       <FailureNotice error={form.error} onRetry={form.submit} />
       <View className="flex-row flex-wrap gap-2.5">
