@@ -50,6 +50,21 @@ async function tabTo(page, target, key = 'Enter', move = 'Tab') {
   throw new Error(`Tab never reaches ${target}`);
 }
 
+test('arrow keys move in a group of choices, and a new screen takes the focus', async ({ visit }) => {
+  const page = await visit('ole', DESKTOP);
+  await tabTo(page, button(page, /to sign/));
+  await expect(page.locator(':focus').getByRole('heading', { level: 1 })).toHaveText('Sign');
+
+  await tab(page, 'Bookings').click();
+  const choices = page.getByRole('radio');
+  await choices.first().press('ArrowRight');
+  await expect(choices.nth(1)).toBeChecked();
+  await page.keyboard.press('ArrowLeft');
+  await page.keyboard.press('ArrowLeft');
+  await expect(choices.last()).toBeChecked();
+  await expect(choices.last()).toBeFocused();
+});
+
 test('booking, approving and signing take the keyboard alone, and their wide layouts pass the audit', async ({
   visit,
 }) => {

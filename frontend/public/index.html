@@ -27,6 +27,11 @@
       body :focus-visible {
         outline: 3px solid var(--side-active);
         outline-offset: -2px;
+        box-shadow: inset 0 0 0 3px var(--card);
+      }
+      body [tabindex='-1']:focus-visible {
+        outline: none;
+        box-shadow: none;
       }
       button {
         text-align: inherit;

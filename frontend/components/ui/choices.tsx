@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Touchable } from './touchable';
 
 export interface Option<Value> {
@@ -24,6 +24,8 @@ interface Props<Value> extends ChoiceProps<Value> {
   children(option: Option<Value>, chosen: boolean): ReactNode;
 }
 
+const ARROWS: Record<string, number> = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: -1, ArrowUp: -1 };
+
 /** One of several. Pills, radios and segments differ only in how they draw an option. */
 export function Choices<Value>({
   label,
@@ -35,8 +37,20 @@ export function Choices<Value>({
   classOf,
   children,
 }: Props<Value>) {
+  const keyboard = Platform.OS === 'web' && {
+    onKeyDown(event: KeyboardEvent) {
+      const step = ARROWS[event.key];
+      if (!step || event.altKey || event.metaKey) return;
+      event.preventDefault();
+      const buttons = Array.from((event.currentTarget as Element).children) as HTMLElement[];
+      const index = (buttons.indexOf(event.target as HTMLElement) + step) % buttons.length;
+      buttons.at(index)?.focus();
+      const option = options.at(index);
+      if (option && !tabs) onChange(option.value);
+    },
+  };
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} className={className}>
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} className={className} {...keyboard}>
       {options.map((option) => {
         const chosen = option.value === value;
         return (

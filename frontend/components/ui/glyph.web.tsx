@@ -3,7 +3,7 @@ import type { GlyphProps } from './icon';
 
 /** The library's component would wait for its font, then draw every icon a second time. */
 export function Glyph({ name, color, size }: GlyphProps) {
-  const style = { width: size, height: size, font: `${size}px/1 Feather`, color: `var(--${color})` };
+  const style = { width: '1em', height: '1em', font: `${size / 16}rem/1 Feather`, color: `var(--${color})` };
   return (
     <span aria-hidden style={style} className="block shrink-0 select-none">
       {String.fromCodePoint(glyphs[name])}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '@/hooks/use-back-button';
+import { useTitleFocus } from '@/hooks/use-title-focus';
 import { useProperty } from '@/lib/property';
 import { useGo } from '@/navigation/use-go';
 import { useTabBar } from '@/store/tab-bar';
@@ -31,6 +32,7 @@ export function Screen({ title, subtitle, actions, children }: Props) {
   const navigation = useNavigation();
   const focused = useIsFocused();
   const { top } = useSafeAreaInsets();
+  const titleRef = useTitleFocus(focused, title);
 
   useBackButton(focused && hasBack, back);
   useLayoutEffect(
@@ -55,7 +57,7 @@ export function Screen({ title, subtitle, actions, children }: Props) {
             </Touchable>
           )}
           <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-            <View className="shrink grow basis-36">
+            <View ref={titleRef} tabIndex={-1} className="shrink grow basis-36">
               <Heading level={1} numberOfLines={3}>
                 {title}
               </Heading>
