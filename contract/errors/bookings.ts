@@ -5,7 +5,7 @@ export const bookingErrors = {
   limit: {
     status: 409,
     en: 'The unit has reached its limit of future bookings here ({max}). Use or cancel one before booking again.',
-    da: 'Boligen har allerede så mange kommende bookinger her, som den må ({max}). Brug eller aflys en af dem, før du booker igen.',
+    da: 'Boligen har nået grænsen for kommende bookinger her ({max}). Brug eller aflys en booking, før du booker igen.',
   },
   cutoff: {
     status: 409,

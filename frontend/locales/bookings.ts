@@ -32,8 +32,8 @@ export const en = {
   hoursRule_one: 'One booking a day: {{duration}} from {{from}}.',
   hoursRule_other: 'Open {{from}}–{{to}}, {{duration}} at a time.',
   windowRule: 'Only the coming {{days}} days can be booked.',
-  limitRule_one: 'Each unit can hold {{count}} future booking.',
-  limitRule_other: 'Each unit can hold {{count}} future bookings.',
+  limitRule_one: 'Each unit can hold {{count}} future booking of {{name}}.',
+  limitRule_other: 'Each unit can hold {{count}} future bookings of {{name}}.',
   cutoffRule: 'Cancel up to {{duration}} before.',
   cutoffAtStart: 'Cancel any time before it starts.',
 
@@ -168,8 +168,8 @@ export const da: typeof en = {
   hoursRule_one: 'Én booking om dagen: {{duration}} fra kl.\u00a0{{from}}.',
   hoursRule_other: 'Åbent kl.\u00a0{{from}}–{{to}}, {{duration}} ad gangen.',
   windowRule: 'Du kan booke inden for de næste {{days}} dage.',
-  limitRule_one: 'Hver bolig kan have {{count}} kommende booking.',
-  limitRule_other: 'Hver bolig kan have {{count}} kommende bookinger.',
+  limitRule_one: 'Hver bolig kan have {{count}} kommende booking af {{name}}.',
+  limitRule_other: 'Hver bolig kan have {{count}} kommende bookinger af {{name}}.',
   cutoffRule: 'Du kan aflyse indtil {{duration}} før.',
   cutoffAtStart: 'Du kan aflyse, indtil tiden begynder.',
 

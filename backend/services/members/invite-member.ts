@@ -8,7 +8,8 @@ import { readMember } from './list-members';
 import { makeRoom, requireRole } from './make-room';
 
 function letters(call: MemberCall, { invited_email: email, unit_label: unit }: Member): Letters {
-  const place = unit ? `${call.property.name}, ${unit}` : call.property.name;
+  // The stop in "1. tv." also ends the sentence.
+  const place = (unit ? `${call.property.name}, ${unit}` : call.property.name).replace(/\.$/, '');
   const link = linkTo(call, call.property.id, 'home');
   return {
     da: {

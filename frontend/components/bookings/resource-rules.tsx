@@ -28,7 +28,7 @@ export function ResourceRules({ resource }: { resource: Resource }) {
     <View className="max-w-[720px] gap-1.5">
       <Rule icon="clock" text={words.hours(resource)} />
       <Rule icon="calendar" text={t('windowRule', { days: WINDOW_DAYS })} />
-      <Rule icon="home" text={t('limitRule', { count: resource.max_future_bookings })} />
+      <Rule icon="home" text={t('limitRule', { count: resource.max_future_bookings, name: resource.name })} />
       <Rule icon="rotate-ccw" text={words.cutoff(resource)} />
       <Rule icon="clipboard" text={resource.house_rules} />
     </View>

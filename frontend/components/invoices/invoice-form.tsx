@@ -65,6 +65,7 @@ export function InvoiceForm({ from, onDone }: Props) {
   return (
     <>
       <Body>
+        <Text variant="meta">{t('enterText')}</Text>
         <Card className="gap-4">
           <FileField
             form={form}
@@ -86,7 +87,6 @@ export function InvoiceForm({ from, onDone }: Props) {
           <AmountField form={form} name="amount_ore" label={t('amount')} hint={t('amountHint')} />
           <DateField form={form} name="due_date" label={t('dueDate')} />
         </Card>
-        <Text variant="meta">{t('enterText')}</Text>
       </Body>
       <SubmitBar form={form} icon="send" label={t('send')} />
     </>
