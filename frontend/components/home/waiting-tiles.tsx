@@ -32,13 +32,16 @@ function Tile({ icon, count, label, detail, onPress }: TileProps) {
   );
 }
 
-export function WaitingTiles({ home }: { home: Home }) {
+export const somethingWaits = (home: Home): boolean =>
+  Boolean(home.unsigned_documents || home.pending_invoices);
+
+export function WaitingTiles({ home, className }: { home: Home; className?: string }) {
   const { t } = useTranslation('home');
   const go = useGo();
   const { unsigned_documents: unsigned, pending_invoices: pending, invoices_for_me: mine = 0 } = home;
   return (
     <>
-      <Heading>{t('waiting')}</Heading>
+      <Heading className={className}>{t('waiting')}</Heading>
       <View className="mb-2 flex-row flex-wrap gap-3">
         <Tile
           icon="edit-3"

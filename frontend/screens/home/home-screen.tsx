@@ -3,7 +3,7 @@ import { useHome } from '@/api/home';
 import { NextBooking } from '@/components/bookings/next-booking';
 import { NextEvent } from '@/components/events/next-event';
 import { SetupSteps } from '@/components/home/setup-steps';
-import { WaitingTiles } from '@/components/home/waiting-tiles';
+import { somethingWaits, WaitingTiles } from '@/components/home/waiting-tiles';
 import { NewestPosts } from '@/components/posts/newest-posts';
 import { Body } from '@/components/ui/body';
 import { Loaded } from '@/components/ui/loaded';
@@ -22,10 +22,11 @@ export function HomeScreen() {
           {(home) => (
             <>
               <SetupSteps home={home} />
-              <WaitingTiles home={home} />
+              {somethingWaits(home) && <WaitingTiles home={home} />}
               <Heading>{t('comingUp')}</Heading>
               <NextBooking home={home} />
               <NextEvent home={home} />
+              {!somethingWaits(home) && <WaitingTiles home={home} className="mt-2" />}
               <Heading className="mt-2">{t('noticeBoard')}</Heading>
               <NewestPosts home={home} />
             </>
