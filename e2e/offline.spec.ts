@@ -184,6 +184,7 @@ test('what the treasurer opened is gone when a neighbour uses the device', async
   expect(await savedFileCount(page)).toBeGreaterThan(0);
 
   await signOut(page);
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(house.id);
   await signInByMail(page, server, neighbour.email);
   await savedLists(page).toContain(neighbour.email);
   await page.context().setOffline(true);

@@ -35,7 +35,7 @@ export async function finishSignOut(): Promise<void> {
 /** Holds at once, also offline. The server is told now or at the next contact. */
 export function signOut(): void {
   device.forgetAddress();
-  useSession.setState({ signInId: null, revokePending: true });
+  useSession.setState({ signInId: null, revokePending: true, lastPropertyId: undefined });
   finishSignOut().catch(() => undefined);
 }
 

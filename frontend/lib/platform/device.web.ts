@@ -17,7 +17,10 @@ export const device: Device = {
   announceLanguage(locale) {
     document.documentElement.lang = locale;
   },
-  forgetAddress: () => history.replaceState(null, '', '/'),
+  forgetAddress() {
+    history.replaceState(null, '', '/');
+    sessionStorage.clear();
+  },
   onNetworkChange(listener) {
     addEventListener('online', () => listener(true));
     addEventListener('offline', () => listener(false));

@@ -22,7 +22,7 @@ export interface Device {
   /** Starts the app afresh. */
   restart(): void;
   announceLanguage(locale: string): void;
-  /** Drops the address that the app was opened at. */
+  /** Drops the address that the app was opened at, and the day that was chosen there. */
   forgetAddress(): void;
   onNetworkChange(listener: (connected: boolean) => void): void;
   /** Fires when another tab has changed a stored value. */
