@@ -47,6 +47,12 @@ export function InvoicesScreen() {
     );
   }
 
+  function open(next: string): void {
+    select(next);
+    // Beside the fresh invoice, its row must not show an older count of approvals.
+    if (roomy && view !== 'history') void invoices.refetch();
+  }
+
   const totals = invoices.first?.totals;
   const tool = { small: true, variant: 'outline', className: roomy ? undefined : ACTION } as const;
   const tools = (
@@ -86,7 +92,7 @@ export function InvoicesScreen() {
             search={search}
             onSearch={setSearch}
             selectedId={id}
-            onSelect={select}
+            onSelect={open}
           >
             {!roomy && view === 'history' && <Actions>{tools}</Actions>}
           </InvoiceList>
