@@ -2,7 +2,7 @@
  * pdf-lib's own `attach` holds a file in memory twice and compresses it on the main thread. Here the
  * original is streamed from disk, as it is, into a gap that the written PDF leaves for it.
  */
-import { PDFHexString, PDFName, PDFStream, PDFString, type PDFDict, type PDFDocument } from '@cantoo/pdf-lib';
+import { PDFName, PDFStream, PDFString, type PDFDict, type PDFDocument } from '@cantoo/pdf-lib';
 
 export const ORIGINAL_NAME = 'original.pdf';
 
@@ -34,11 +34,12 @@ export async function saveAroundOriginal(pdf: PDFDocument, size: number) {
     context.obj({ Type: 'EmbeddedFile', Subtype: 'application/pdf', Params: { Size: size } }),
     size,
   );
-  const name = PDFHexString.fromText(ORIGINAL_NAME);
+  // Not UTF-16, in which `pdfdetach -savefile` does not find the name.
+  const name = PDFString.of(ORIGINAL_NAME);
   const file = context.register(
     context.obj({
       Type: 'Filespec',
-      F: PDFString.of(ORIGINAL_NAME),
+      F: name,
       UF: name,
       EF: { F: context.register(gap) },
     }),
