@@ -159,3 +159,12 @@ test('the board sees who joined and left it, and each change to the number of ap
     ],
   });
 });
+
+test('someone who joined the board before giving a name is listed with name and address', async () => {
+  const house = await server.building();
+  const newcomer = await house.add('board', '1A', { name: '' });
+  const joined = async () => (await newcomer.ok.get(`${house.path}/governance-changes`)).items[0].person_name;
+  expect(await joined()).toBe(newcomer.email);
+  await newcomer.ok.patch('/me', { display_name: 'Ida Lind' });
+  expect(await joined()).toBe(`Ida Lind (${newcomer.email})`);
+});
