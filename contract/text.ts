@@ -3,6 +3,12 @@ const collator = new Intl.Collator('da', { numeric: true });
 /** Danish order: Æ, Ø and Å last, and 2B before 10A. */
 export const compareText = (a: string, b: string): number => collator.compare(a, b);
 
+const asFloorZero = (label: string): string => label.replace(/\b(kld?|st|stuen)\b/gi, '0 $1');
+
+/** As `compareText`, with the basement and the ground floor, `kld.` and `st.`, before the first floor. */
+export const compareUnits = (a: string | null, b: string | null): number =>
+  compareText(asFloorZero(a ?? ''), asFloorZero(b ?? ''));
+
 /** Text on one line: breaks, tabs and runs of spaces become one space. */
 export const oneLine = (text: string): string => text.replace(/[\s\u0000-\u001f\u007f]+/g, ' ').trim();
 

@@ -1,5 +1,5 @@
 import type { Me } from '@resident/contract/schemas';
-import { compareText } from '@resident/contract/text';
+import { compareText, compareUnits } from '@resident/contract/text';
 import type { UserCall } from '../../core/context';
 
 export async function readMe({ db, user }: UserCall): Promise<Me> {
@@ -17,8 +17,7 @@ export async function readMe({ db, user }: UserCall): Promise<Me> {
     .where('status', '=', 'active')
     .execute();
   memberships.sort(
-    (a, b) =>
-      compareText(a.property_name, b.property_name) || compareText(a.unit_label ?? '', b.unit_label ?? ''),
+    (a, b) => compareText(a.property_name, b.property_name) || compareUnits(a.unit_label, b.unit_label),
   );
   return { user, memberships };
 }

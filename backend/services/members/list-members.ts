@@ -1,5 +1,5 @@
 import type { Member } from '@resident/contract/schemas';
-import { compareText } from '@resident/contract/text';
+import { compareText, compareUnits } from '@resident/contract/text';
 import type { MemberCall } from '../../core/context';
 import { notFound } from '../../core/errors';
 
@@ -27,6 +27,6 @@ export const readMember = (call: MemberCall, id: string): Promise<Member> =>
 export async function listMembers(call: MemberCall): Promise<Member[]> {
   const name = (member: Member): string => member.display_name || member.invited_email;
   return (await members(call).execute()).sort(
-    (a, b) => compareText(a.unit_label ?? '', b.unit_label ?? '') || compareText(name(a), name(b)),
+    (a, b) => compareUnits(a.unit_label, b.unit_label) || compareText(name(a), name(b)),
   );
 }

@@ -1,12 +1,12 @@
 import { MAX_UNITS } from '@resident/contract/limits';
 import type { Unit } from '@resident/contract/schemas';
-import { compareText, matchKey } from '@resident/contract/text';
+import { compareUnits, matchKey } from '@resident/contract/text';
 import type { MemberCall } from '../../core/context';
 import { invalid, notFound, onConstraint, Refusal, systemCode } from '../../core/errors';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-const byLabel = (units: Unit[]): Unit[] => units.sort((a, b) => compareText(a.label, b.label));
+const byLabel = (units: Unit[]): Unit[] => units.sort((a, b) => compareUnits(a.label, b.label));
 
 export async function listUnits({ db, property }: MemberCall): Promise<Unit[]> {
   return byLabel(await db.selectFrom('units').selectAll().where('property_id', '=', property.id).execute());

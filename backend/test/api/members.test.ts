@@ -39,11 +39,20 @@ describe('units', () => {
   test('each label exists once, and they sort as Danes expect', async () => {
     const { administrator, path } = await server.building();
     await administrator.ok.post(`${path}/units/batch`, {
-      labels: ['Åhus', '10A', '2B', '2 b', 'Ærø', 'Øst', 'Z'],
+      labels: ['Åhus', '10A', '2B', '2 b', 'Ærø', 'Øst', 'Z', 'St. tv.', 'kld.'],
     });
     expect(outcome(await administrator.post(`${path}/units`, { label: ' 2b ' }))).toBe('409 unit_exists');
     const { items } = await administrator.ok.get(`${path}/units`);
-    expect(items.map(({ label }) => label)).toEqual(['2B', '10A', 'Z', 'Ærø', 'Øst', 'Åhus']);
+    expect(items.map(({ label }) => label)).toEqual([
+      'kld.',
+      'St. tv.',
+      '2B',
+      '10A',
+      'Z',
+      'Ærø',
+      'Øst',
+      'Åhus',
+    ]);
   });
 
   test('a unit can be renamed, and deleted while unused', async () => {
