@@ -25,9 +25,9 @@ export function readDate(typed: string): Reading<string> {
   if (day && month && !year) return { problem: { code: 'date_needs_year' } };
   const fullYear = Number(year) + (year?.length === 2 ? 2000 : 0);
   const value = `${fullYear}-${two(Number(month))}-${two(Number(day))}`;
-  const exists =
-    fullYear >= FIRST_YEAR && fullYear <= LAST_YEAR && new Date(value).toJSON()?.startsWith(value);
-  return exists ? { value } : { problem: { code: 'date_unreadable' } };
+  const read = fullYear >= FIRST_YEAR && fullYear <= LAST_YEAR && new Date(value).toJSON();
+  if (!read) return { problem: { code: 'date_unreadable' } };
+  return read.startsWith(value) ? { value } : { problem: { code: 'no_such_date' } };
 }
 
 /** `20-01-2027`: the spelling that a date field shows. */

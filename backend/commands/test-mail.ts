@@ -16,7 +16,9 @@ export async function testMail(recipient = ''): Promise<void> {
     .send(recipient, letter)
     .catch((error: Error) => {
       if (!config.smtpUrl) throw error;
-      throw new OperatorError(`The mail was not sent: ${error.message}\nCheck SMTP_URL and MAIL_FROM.`);
+      throw new OperatorError(
+        `The mail was not sent: ${error.message}\nCheck SMTP_URL and MAIL_FROM. Port 465 takes smtps://, and port 587 takes smtp://.`,
+      );
     });
   console.log(
     config.smtpUrl

@@ -18,6 +18,7 @@ export const fieldErrors = {
     en: 'Enter an e-mail address, such as name@example.dk.',
     da: 'Skriv en e-mailadresse, fx navn@eksempel.dk.',
   },
+  no_such_date: { en: 'That month does not have so many days.', da: 'Så mange dage har den måned ikke.' },
   date_unreadable: {
     en: 'Enter day, month and year, such as 20-01-2027.',
     da: 'Skriv dag, måned og år, fx 20-01-2027.',

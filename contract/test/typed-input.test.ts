@@ -51,7 +51,7 @@ describe('dates and times', () => {
   ])('%s is 20 January', (typed) => expect(readDate(typed)).toEqual({ value: '2027-01-20' }));
 
   test.each([
-    ['31-02-2027', 'date_unreadable'],
+    ['31-02-2027', 'no_such_date'],
     ['1/20/2027', 'date_unreadable'],
     ['snart', 'date_unreadable'],
     ['20/1', 'date_needs_year'],

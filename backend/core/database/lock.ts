@@ -24,7 +24,9 @@ const newName = (): string => randomBytes(6).toString('hex');
 const claimsOn = (folder: string): string => `${folder}.lock`;
 
 export const inUse = (folder: string): OperatorError =>
-  new OperatorError(`${path.dirname(folder)} is in use by another process. Stop it, or set DATA_DIR.`);
+  new OperatorError(
+    `${path.dirname(folder)} is in use by another process. Set DATA_DIR to another folder, or stop that process.`,
+  );
 
 /** A socket's path holds only about 100 bytes, so it is reached through a short link. Windows has named pipes. */
 async function atAddress<Result>(claims: string, name: string, use: (address: string) => Promise<Result>) {
