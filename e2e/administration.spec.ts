@@ -1,5 +1,16 @@
 import { startTestServer } from '../backend/test/support/server';
-import { button, DESKTOP, expect, field, signInByMail, tab, test, text, webFolder } from './support/fixtures';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  savedLists,
+  signInByMail,
+  tab,
+  test,
+  text,
+  webFolder,
+} from './support/fixtures';
 
 test('the set-up link survives sign-in and creates the first property', async ({ open }) => {
   const empty = await startTestServer({ webFolder });
@@ -28,6 +39,9 @@ test('inviting to an occupied unit asks first, and those who are taken over lose
   const house = await server.building();
   const leaver = await open(await house.add('resident', '1A', { name: 'Sara Lund' }));
   await expect(text(leaver, 'Waiting for you')).toBeVisible();
+  await savedLists(leaver).toContain(house.id);
+  await leaver.context().setOffline(true);
+  await tab(leaver, 'Board').click();
 
   const admin = await open(house.administrator, `/p/${house.id}/members/new`);
   await field(admin, 'E-mail').fill('buyer@example.dk');
@@ -40,9 +54,9 @@ test('inviting to an occupied unit asks first, and those who are taken over lose
   await button(admin, 'Send invitation').click();
   await expect(text(admin, 'Invitation sent')).toBeVisible();
 
-  await tab(leaver, 'Board').click();
+  await leaver.context().setOffline(false);
   await expect(text(leaver, 'You are not yet linked to a property.')).toBeVisible();
-  await expect.poll(() => leaver.evaluate(() => localStorage['saved-lists'])).not.toContain(house.id);
+  await savedLists(leaver).not.toContain(house.id);
 });
 
 test('a member’s role is changed, and the member removed', async ({ server, open }) => {

@@ -6,7 +6,18 @@ import { addResource, at } from '../backend/test/support/laundry';
 import { makePdf } from '../backend/test/support/samples';
 import { startTestServer } from '../backend/test/support/server';
 import { friday, MONDAY, openAt } from './support/bookings';
-import { button, DESKTOP, expect, field, signInByMail, tab, test, text, webFolder } from './support/fixtures';
+import {
+  button,
+  DESKTOP,
+  expect,
+  field,
+  savedLists,
+  signInByMail,
+  tab,
+  test,
+  text,
+  webFolder,
+} from './support/fixtures';
 import { lineTo } from './support/line';
 
 const BANNER = 'Offline – showing saved data';
@@ -16,7 +27,6 @@ const installed = (page) =>
   expect
     .poll(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller)), { timeout: 40_000 })
     .toBe(true);
-const savedLists = (page) => expect.poll(() => page.evaluate(() => localStorage['saved-lists'] ?? ''));
 
 const savedFileCount = (page) =>
   page.evaluate(async () => {

@@ -86,6 +86,9 @@ export const tab = (page, name) => page.getByRole('navigation').getByRole('link'
 /** Screens further down a stack stay in the page, hidden. */
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true });
 
+/** An expectation on the text of the lists that the browser keeps for offline use. */
+export const savedLists = (page) => expect.poll(() => page.evaluate(() => localStorage['saved-lists'] ?? ''));
+
 /** Signs in as a person does, with the code from the mail. */
 export async function signInByMail(page, server, email) {
   await field(page, 'Your e-mail').fill(email);
