@@ -10,7 +10,7 @@ function TableRow({ label, ore, total }: { label: string; ore: number; total?: b
   const variant = total ? 'strong' : 'body';
   return (
     <View role="row" className="flex-row flex-wrap justify-end gap-x-3 border-t border-line py-2.5">
-      <Text role="rowheader" variant={variant} className="shrink grow basis-36">
+      <Text role="rowheader" variant={variant} className="shrink grow basis-[9rem]">
         {label}
       </Text>
       <Text role="cell" variant={variant} className="max-w-full" style={{ fontVariant: ['tabular-nums'] }}>

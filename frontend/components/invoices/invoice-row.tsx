@@ -25,13 +25,13 @@ export function InvoiceRow({ invoice, ...frame }: Props) {
   return (
     <RowFrame {...frame} className="gap-1.5">
       <View className={LINE}>
-        <Text variant="strong" className="min-w-0 shrink grow basis-32">
+        <Text variant="strong" className="min-w-0 shrink grow basis-[8rem]">
           {invoice.supplier}
         </Text>
         <Text variant="strong">{formatBilled(invoice)}</Text>
       </View>
       <View className={LINE}>
-        <View className="shrink grow basis-32">
+        <View className="shrink grow basis-[8rem]">
           <Text variant="meta">{words.name(invoice)}</Text>
           <Text variant="meta" className={cn(overdue && 'text-bad')}>
             {words.due(invoice)}

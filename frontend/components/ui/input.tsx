@@ -20,7 +20,7 @@ export function Input({ invalid, className, ...props }: InputProps) {
       className={cn(
         INPUT,
         // iOS sets a field's text off centre when it has a line height.
-        'font-sans text-[1rem] web:text-base text-ink',
+        'font-sans text-[1rem] web:text-base text-ink web:text-ellipsis',
         props.multiline && 'min-h-28',
         invalid && 'border-bad',
         className,
